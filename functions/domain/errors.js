@@ -1,0 +1,20 @@
+/** Why the server refused a call. The app translates the reason and never shows the message. */
+export const Reason = Object.freeze({
+  UNAUTHENTICATED: 'UNAUTHENTICATED',
+  SESSION_REVOKED: 'SESSION_REVOKED',
+  PROFILE_REQUIRED: 'PROFILE_REQUIRED',
+  PROFILE_EXISTS: 'PROFILE_EXISTS',
+  INVALID_INPUT: 'INVALID_INPUT',
+  NICKNAME_TAKEN: 'NICKNAME_TAKEN',
+  RATE_LIMITED: 'RATE_LIMITED',
+});
+
+/** An expected refusal. `details` is sent to the caller beside `reason`. */
+export class DomainError extends Error {
+  constructor(reason, message, details = {}) {
+    super(message);
+    this.name = 'DomainError';
+    this.reason = reason;
+    this.details = details;
+  }
+}

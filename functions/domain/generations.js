@@ -1,0 +1,1 @@
+export const GENERATIONS = Object.freeze(['WOOD', 'OLD', 'METAL', 'BURST', 'X']);

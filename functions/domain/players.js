@@ -1,0 +1,27 @@
+import { object } from 'yup';
+import { COUNTY_CODES } from './counties.js';
+import { booleanSchema, createEnumSchema, createNameSchema } from './fieldSchemas.js';
+
+export const NICKNAME_MIN_LENGTH = 2;
+export const NICKNAME_MAX_LENGTH = 16;
+
+/** Two nicknames are the same when their keys are equal. */
+export function getNicknameKey(nickname) {
+  // JavaScript has no case folding; this round trip also maps ẞ and ß to ss.
+  const caseFolded = nickname.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase();
+  return caseFolded
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export const nicknameSchema = createNameSchema({
+  minLength: NICKNAME_MIN_LENGTH,
+  maxLength: NICKNAME_MAX_LENGTH,
+});
+export const countySchema = createEnumSchema(COUNTY_CODES);
+export const profileSchema = object({ nickname: nicknameSchema, county: countySchema });
+
+export const createPlayerProfileSchema = profileSchema;
+export const setDiscoverableSchema = object({ isDiscoverable: booleanSchema.required() });

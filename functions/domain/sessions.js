@@ -1,0 +1,13 @@
+import { object } from 'yup';
+import { booleanSchema, documentIdSchema } from './fieldSchemas.js';
+
+export const ClaimStatus = Object.freeze({
+  CLAIMED: 'CLAIMED',
+  ACTIVE_ON_OTHER_DEVICE: 'ACTIVE_ON_OTHER_DEVICE',
+});
+
+export const claimSessionSchema = object({
+  deviceId: documentIdSchema,
+  shouldRevokeActiveSession: booleanSchema.default(false),
+});
+export const endSessionSchema = object({});

@@ -1,0 +1,36 @@
+import { initializeApp } from 'firebase-admin/app';
+import * as domain from './domain/index.js';
+import { requireGoogleSignIn, requireSession } from './lib/authorization.js';
+import { createCallable } from './lib/createCallable.js';
+import { createScheduledFunction } from './lib/createScheduledFunction.js';
+import * as nearby from './nearby/index.js';
+import * as players from './players/index.js';
+import { SCHEDULED_JOBS } from './scheduledJobs.js';
+import * as sessions from './sessions/index.js';
+
+initializeApp();
+
+export const claimSession = createCallable(
+  sessions.claimSession,
+  domain.claimSessionSchema,
+  requireGoogleSignIn,
+);
+export const endSession = createCallable(
+  sessions.endSession,
+  domain.endSessionSchema,
+  requireSession,
+);
+
+export const createPlayerProfile = createCallable(
+  players.createPlayerProfile,
+  domain.createPlayerProfileSchema,
+  requireSession,
+);
+export const setDiscoverable = createCallable(
+  players.setDiscoverable,
+  domain.setDiscoverableSchema,
+);
+
+export const searchNearby = createCallable(nearby.searchNearby, domain.searchNearbySchema);
+
+export const deleteStalePositions = createScheduledFunction(SCHEDULED_JOBS.deleteStalePositions);

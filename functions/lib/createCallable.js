@@ -1,0 +1,28 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onCall } from 'firebase-functions/https';
+import { DomainError, FUNCTIONS_REGION, Reason } from '../domain/index.js';
+import { requireProfile } from './authorization.js';
+import { parseInput } from './parseInput.js';
+import { toHttpsError } from './toHttpsError.js';
+
+/**
+ * Turns `operation(context, input)` into a callable. `context` is `{ db, auth, playerId, nowMs }`
+ * plus what `authorize` has read: by default `{ sessionId, account, player }`.
+ */
+export function createCallable(operation, schema, authorize = requireProfile) {
+  return onCall({ region: FUNCTIONS_REGION }, async (request) => {
+    try {
+      if (!request.auth) {
+        throw new DomainError(Reason.UNAUTHENTICATED, 'The request has no ID token.');
+      }
+      const db = getFirestore();
+      const caller = await authorize(db, request.auth.token);
+      const input = parseInput(schema, request.data);
+      const context = { db, auth: getAuth(), playerId: request.auth.uid, nowMs: Date.now() };
+      return await operation({ ...context, ...caller }, input);
+    } catch (error) {
+      throw error instanceof DomainError ? toHttpsError(error) : error;
+    }
+  });
+}

@@ -1,0 +1,16 @@
+import { HttpsError } from 'firebase-functions/https';
+import { Reason } from '../domain/index.js';
+
+const DEFAULT_CODE = 'failed-precondition';
+const CODES_BY_REASON = {
+  [Reason.UNAUTHENTICATED]: 'unauthenticated',
+  [Reason.SESSION_REVOKED]: 'unauthenticated',
+  [Reason.INVALID_INPUT]: 'invalid-argument',
+  [Reason.NICKNAME_TAKEN]: 'already-exists',
+  [Reason.PROFILE_EXISTS]: 'already-exists',
+  [Reason.RATE_LIMITED]: 'resource-exhausted',
+};
+
+export function toHttpsError({ reason, message, details }) {
+  return new HttpsError(CODES_BY_REASON[reason] ?? DEFAULT_CODE, message, { ...details, reason });
+}

@@ -1,0 +1,1 @@
+export { searchNearby } from './searchNearby.js';

@@ -1,0 +1,2 @@
+export { createPlayerProfile } from './createPlayerProfile.js';
+export { setDiscoverable } from './setDiscoverable.js';

@@ -1,0 +1,2 @@
+export { claimSession } from './claimSession.js';
+export { endSession } from './endSession.js';
