@@ -1,9 +1,8 @@
+import { FUNCTIONS_REGION } from '@gatuo/functions/domain';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-
-const FUNCTIONS_REGION = 'asia-east1';
 
 export function createFirebaseClient({ options, persistence }) {
   const app = initializeApp(options);

@@ -1,0 +1,20 @@
+import { refreshBattles, seedBattles } from './battles.mjs';
+import { refreshPlayerLocations, seedPlayerLocations } from './playerLocations.mjs';
+import { seedPlayers } from './players.mjs';
+import { seedTestLogins } from './testLogins.mjs';
+import { seedVenues } from './venues.mjs';
+
+/** Fills empty emulators. The same `nowMs` always gives the same documents. */
+export async function seedDemoData({ db, auth, nowMs }) {
+  await seedTestLogins({ auth });
+  await seedPlayers({ db, nowMs });
+  await seedPlayerLocations({ db, nowMs });
+  await seedVenues({ db, nowMs });
+  await seedBattles({ db, nowMs });
+}
+
+/** Renews the demo data that expires with time. */
+export async function refreshDemoData({ db, nowMs }) {
+  await refreshPlayerLocations({ db, nowMs });
+  await refreshBattles({ db, nowMs });
+}

@@ -1,0 +1,16 @@
+import { EXPO_ENVIRONMENT } from './expoEnvironment.mjs';
+import { runCommand, runScript } from './processes.mjs';
+
+runScript(() =>
+  runCommand(
+    'expo',
+    [
+      'export',
+      '--platform=android',
+      '--platform=ios',
+      '--output-dir=build/native',
+      ...process.argv.slice(2),
+    ],
+    { env: EXPO_ENVIRONMENT },
+  ),
+);

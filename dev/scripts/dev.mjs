@@ -1,0 +1,82 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SCHEDULED_JOBS } from '../../functions/scheduledJobs.js';
+import { refreshDemoData, seedDemoData } from '../demoData/index.mjs';
+import {
+  connectToEmulators,
+  EMULATOR_LOG_PATH,
+  LOOPBACK_HOST,
+  startEmulators,
+} from './emulators.mjs';
+import { EXPO_ENVIRONMENT } from './expoEnvironment.mjs';
+import { assertPortAvailable } from './prerequisites.mjs';
+import { runCommand, runScript } from './processes.mjs';
+
+const METRO_PORT = 8081;
+const JOB_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 250;
+
+const host = process.env.GATUO_DEV_HOST || LOOPBACK_HOST;
+const metroUrl = `http://${host}:${METRO_PORT}`;
+
+// The emulator does not fire onSchedule.
+async function runJobsPeriodically(db) {
+  // The refresh runs first, so that the jobs do not expire the demo data after a system suspend.
+  const jobs = { refreshDemoData: { run: refreshDemoData }, ...SCHEDULED_JOBS };
+  while (true) {
+    await sleep(JOB_INTERVAL_MS);
+    for (const [name, job] of Object.entries(jobs)) {
+      await job
+        .run({ db, nowMs: Date.now() })
+        .catch((error) => console.error(`Job ${name} failed:`, error));
+    }
+  }
+}
+
+function runMetro() {
+  const hostOption = host === LOOPBACK_HOST ? '--localhost' : '--lan';
+  return runCommand(
+    'expo',
+    ['start', 'dev', '--dev-client', '--web', hostOption, `--port=${METRO_PORT}`],
+    {
+      env: {
+        ...EXPO_ENVIRONMENT,
+        BROWSER: 'none',
+        EXPO_PUBLIC_EMULATOR_HOST: host,
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        // Binds --localhost to 127.0.0.1 also where that name resolves to ::1 first.
+        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+      },
+    },
+  );
+}
+
+function checkMetroReady() {
+  return fetch(`${metroUrl}/status`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+async function printAddressWhenReady() {
+  while (!(await checkMetroReady())) {
+    await sleep(POLL_INTERVAL_MS);
+  }
+  console.log(`
+尬陀 is running. Press Ctrl-C to stop.
+  Browser preview and development build: ${metroUrl}
+  Emulator log: ${EMULATOR_LOG_PATH}
+`);
+}
+
+runScript(async () => {
+  await assertPortAvailable({ host, port: METRO_PORT, serviceName: 'Metro' });
+  const { failurePromise } = await startEmulators({ host, isSingleProcess: true });
+  const { auth, db } = connectToEmulators(host);
+  await seedDemoData({ auth, db, nowMs: Date.now() });
+  await Promise.race([
+    failurePromise,
+    runMetro(),
+    printAddressWhenReady().then(() => runJobsPeriodically(db)),
+  ]);
+});
