@@ -1,0 +1,89 @@
+import { after, describe, test } from 'node:test';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { createRulesEnvironment } from '../support/rulesEnvironment.js';
+
+const { createAccount, seedDocument, signedOut, cleanUp } = await createRulesEnvironment();
+const owner = await createAccount();
+const other = await createAccount();
+after(cleanUp);
+
+const getDocument = (client, path) => getDoc(doc(client, path));
+const listDocuments = (client, name, ...filters) =>
+  getDocs(query(collection(client, name), ...filters));
+
+for (const name of ['players', 'venues', 'battles']) {
+  describe(`${name}: get`, () => {
+    const path = `${name}/${owner.id}`;
+
+    test('allows any active player', async () => {
+      await seedDocument(path, { participantIds: [owner.id] });
+      await assertSucceeds(getDocument(other.active, path));
+    });
+    test('allows a document that does not exist yet', () =>
+      assertSucceeds(getDocument(other.active, `${name}/${other.id}`)));
+    test('denies a signed-out client', () => assertFails(getDocument(signedOut, path)));
+    test('denies a token without a session', () =>
+      assertFails(getDocument(owner.withoutSession, path)));
+    test('acceptance check 9: denies a revoked session', () =>
+      assertFails(getDocument(owner.revoked, path)));
+  });
+}
+
+for (const name of ['players', 'venues']) {
+  describe(`${name}: list`, () => {
+    test('allows an active player', () => assertSucceeds(listDocuments(owner.active, name)));
+    test('denies a revoked session', () => assertFails(listDocuments(owner.revoked, name)));
+  });
+}
+
+describe('battles: list', () => {
+  const ownerFilter = where('participantIds', 'array-contains', owner.id);
+
+  test("allows a player's own battles", () =>
+    assertSucceeds(listDocuments(owner.active, 'battles', ownerFilter)));
+  test("denies another player's battles", () =>
+    assertFails(listDocuments(other.active, 'battles', ownerFilter)));
+  test("denies a venue's battles", () =>
+    assertFails(listDocuments(owner.active, 'battles', where('venueId', '==', 'venue'))));
+  test('denies a revoked session', () =>
+    assertFails(listDocuments(owner.revoked, 'battles', ownerFilter)));
+});
+
+describe('accounts', () => {
+  const path = `accounts/${owner.id}`;
+
+  test('allows the active owner', () => assertSucceeds(getDocument(owner.active, path)));
+  test('denies a revoked session', () => assertFails(getDocument(owner.revoked, path)));
+  test('denies another player', () => assertFails(getDocument(other.active, path)));
+  test('denies listing', () => assertFails(listDocuments(owner.active, 'accounts')));
+  test('does not match a missing session with a null activeSessionId', async () => {
+    const account = await createAccount({ activeSessionId: null });
+    await assertFails(getDocument(account.withoutSession, `accounts/${account.id}`));
+  });
+});
+
+describe('sessions', () => {
+  const path = 'sessions/session';
+
+  test('allows the owner, even when revoked', async () => {
+    await seedDocument(path, { playerId: owner.id, revoked: true });
+    await assertSucceeds(getDocument(owner.active, path));
+    await assertSucceeds(getDocument(owner.revoked, path));
+  });
+  test('denies another player and a signed-out client', async () => {
+    await seedDocument(path, { playerId: owner.id, revoked: false });
+    await assertFails(getDocument(other.active, path));
+    await assertFails(getDocument(signedOut, path));
+  });
+  test('denies listing', () =>
+    assertFails(listDocuments(owner.active, 'sessions', where('playerId', '==', owner.id))));
+});
+
+for (const name of ['playerLocations', 'nicknames', 'rateLimits', 'undeclaredCollection']) {
+  test(`${name}: denies reads, even of the player's own document`, async () => {
+    await seedDocument(`${name}/${owner.id}`, { playerId: owner.id });
+    await assertFails(getDocument(owner.active, `${name}/${owner.id}`));
+    await assertFails(listDocuments(owner.active, name));
+  });
+}

@@ -1,0 +1,32 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { PROJECT_ID } from './emulators.js';
+import { createUniqueId } from './testData.js';
+
+function createDb(projectId) {
+  return getFirestore(initializeApp({ projectId }, `admin-${projectId}`));
+}
+
+/** Admin access to the project that the callables use. */
+export const db = createDb(PROJECT_ID);
+
+/** An empty project, for scheduled jobs and whole-collection queries. */
+export function createIsolatedDb() {
+  return createDb(`demo-${createUniqueId()}`);
+}
+
+/** Writes `{ id, ...fields }` objects to `collectionName`. */
+export async function writeDocuments(targetDb, collectionName, documents) {
+  const batchSize = 500;
+  for (let startIndex = 0; startIndex < documents.length; startIndex += batchSize) {
+    const batch = targetDb.batch();
+    for (const { id, ...fields } of documents.slice(startIndex, startIndex + batchSize)) {
+      batch.set(targetDb.collection(collectionName).doc(id), fields);
+    }
+    await batch.commit();
+  }
+}
+
+export async function readDocument(targetDb, path) {
+  return (await targetDb.doc(path).get()).data();
+}

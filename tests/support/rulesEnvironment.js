@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import './emulators.js';
+import { createUniqueId } from './testData.js';
+
+// The SDK logs every expected denial.
+setLogLevel('silent');
+
+/** Loads firestore.rules into an empty project of its own. */
+export async function createRulesEnvironment() {
+  const environment = await initializeTestEnvironment({
+    projectId: `demo-rules-${createUniqueId()}`,
+    firestore: { rules: readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8') },
+  });
+
+  const seedDocument = (path, fields) =>
+    environment.withSecurityRulesDisabled((context) =>
+      setDoc(doc(context.firestore(), path), fields),
+    );
+
+  /** Returns one account's Firestore clients, by the state of their token. */
+  async function createAccount({ activeSessionId = createUniqueId() } = {}) {
+    const id = createUniqueId();
+    await seedDocument(`accounts/${id}`, { activeSessionId });
+    const signIn = (claims) => environment.authenticatedContext(id, claims).firestore();
+    return {
+      id,
+      active: signIn({ sessionId: activeSessionId }),
+      revoked: signIn({ sessionId: createUniqueId() }),
+      withoutSession: signIn({}),
+    };
+  }
+
+  return {
+    seedDocument,
+    createAccount,
+    signedOut: environment.unauthenticatedContext().firestore(),
+    cleanUp: () => environment.cleanup(),
+  };
+}

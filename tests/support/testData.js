@@ -1,0 +1,73 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { getGridCell, HOUR_MS } from '../../functions/domain/index.js';
+
+/** 12 lowercase hexadecimal digits: valid as a document id, a project id suffix and a nickname. */
+export function createUniqueId() {
+  return randomBytes(6).toString('hex');
+}
+
+/** A position in the southern hemisphere, far from the demo data and from other tests. */
+export function createRandomPosition() {
+  return { lat: -5 - 45 * Math.random(), lng: 340 * Math.random() - 170 };
+}
+
+/** Returns a reproducible replacement for Math.random. */
+export function createSeededRandom(seed) {
+  let callCount = 0;
+  return () => {
+    callCount += 1;
+    return createHash('sha256').update(`${seed}:${callCount}`).digest().readUIntBE(0, 6) / 2 ** 48;
+  };
+}
+
+/** A `playerLocations` document whose fuzzed point is exactly `position`. */
+export function buildPlayerLocation(position, overrides) {
+  return {
+    id: createUniqueId(),
+    gridCell: getGridCell(position).id,
+    fuzzLat: position.lat,
+    fuzzLng: position.lng,
+    locationUpdatedAt: Date.now(),
+    nickname: createUniqueId(),
+    avatarKey: null,
+    generations: [],
+    ...overrides,
+  };
+}
+
+export function buildVenue({ lat, lng }, overrides) {
+  return {
+    id: createUniqueId(),
+    name: `場地 ${createUniqueId()}`,
+    lat,
+    lng,
+    status: 'ACTIVE',
+    reviewCounts: { NORMAL: 0, CANT_FIND: 0, NOT_EXIST: 0 },
+    photoKeys: [],
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildBattle(venue, overrides) {
+  const hostId = createUniqueId();
+  const nowMs = Date.now();
+  return {
+    id: createUniqueId(),
+    venueId: venue.id,
+    venueName: venue.name,
+    venueLat: venue.lat,
+    venueLng: venue.lng,
+    hostId,
+    type: 'INSTANT',
+    generation: 'X',
+    startAt: nowMs,
+    deadlineAt: nowMs + HOUR_MS,
+    maxPlayers: 4,
+    state: 'OPEN',
+    participantIds: [hostId],
+    matchResults: [],
+    createdAt: nowMs,
+    ...overrides,
+  };
+}
