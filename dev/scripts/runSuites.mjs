@@ -29,8 +29,8 @@ function runServerTests() {
 
 async function runPlaywright(projectName, { auth, db }) {
   const chromiumPath = getChromiumPath();
-  // The output directory is relative to the project root, dev/.
-  await runCommand('expo', ['export', 'dev', '--platform=web', '--output-dir=../build/web'], {
+  // The project root, dev, must be the last argument; the output directory is relative to it.
+  await runCommand('expo', ['export', '--platform=web', '--output-dir=../build/web', 'dev'], {
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_EMULATOR_HOST: LOOPBACK_HOST },
   });
   const prepareDemoData = shouldReuseEmulators ? refreshDemoData : seedDemoData;
