@@ -13,8 +13,9 @@ export const SIDE_READ_LIMIT = 100;
 
 /**
  * Returns the documents of `source` (`{ query, latField, lngField, excludedId? }`) nearest to
- * `center`, in ascending `distanceMeters`. A dense area narrows the radius, so a document is never
- * omitted in favour of a more distant one.
+ * `center`, in ascending `distanceMeters`. A dense area narrows the radius, and nothing inside that
+ * radius is omitted. If the radius ends at a cluster that exceeds the read limits, the members that
+ * were read fill the result.
  */
 export async function findNearest(source, center) {
   const box = await readWithinLimit(source, {
@@ -39,10 +40,9 @@ export async function findNearest(source, center) {
     radius = sides.radius;
   }
 
-  const results = candidates.filter(({ distanceMeters }) => distanceMeters <= radius);
   return {
-    results: results.slice(0, MAX_NEARBY_RESULTS),
-    isTruncated: radius < NEARBY_RADIUS_METERS || results.length > MAX_NEARBY_RESULTS,
+    results: candidates.slice(0, MAX_NEARBY_RESULTS),
+    isTruncated: radius < NEARBY_RADIUS_METERS || candidates.length > MAX_NEARBY_RESULTS,
   };
 }
 

@@ -20,8 +20,8 @@ function createDisc(center, radiusMeters, positionCount) {
   );
 }
 
-/** Asserts that reads are bounded and that the result is a prefix of the true distance order. */
-async function assertNearestPlayers(positions) {
+/** Asserts that reads are bounded and that the first `exactCount` players are the true nearest. */
+async function assertNearestPlayers(positions, exactCount = MAX_NEARBY_RESULTS) {
   const db = createIsolatedDb();
   const getDistance = (position) => getDistanceMeters(CENTER, position);
   const locations = positions
@@ -33,8 +33,8 @@ async function assertNearestPlayers(positions) {
     findNearbyPlayers({ db, playerId: 'caller', nowMs: Date.now() }, CENTER),
   );
 
-  const getIds = (items) => items.map(({ id }) => id);
-  assert.deepEqual(getIds(result.players), getIds(locations).slice(0, result.players.length));
+  const getIds = (items) => items.slice(0, exactCount).map(({ id }) => id);
+  assert.deepEqual(getIds(result.players), getIds(locations));
   assert.ok(counts.documentReads >= result.players.length);
   assert.ok(
     counts.documentReads <= BOX_READ_LIMIT + SIDE_READ_LIMIT,
@@ -64,17 +64,22 @@ test("2,000 players in the caller's grid cell return the nearest 200", async () 
   assert.deepEqual(await assertNearestPlayers(createDisc(CENTER, 250, 2000)), FULL_RESULT);
 });
 
-test('a cluster in a corner of the box does not displace a nearer player', async () => {
-  const cluster = createDisc(getDestination(CENTER, 4000, 45), 250, 2000);
-  const nearerPositions = [0, 90, 180, 270].map((bearing) => getDestination(CENTER, 3500, bearing));
-  const { playerCount, isTruncated } = await assertNearestPlayers([...cluster, ...nearerPositions]);
-  assert.ok(playerCount > nearerPositions.length, `playerCount is ${playerCount}`);
-  assert.equal(isTruncated, true);
-});
+for (const clusterBearing of [0, 30, 45]) {
+  test(`a cluster at ${clusterBearing}° fills the result without displacing nearer players`, async () => {
+    const cluster = createDisc(getDestination(CENTER, 4000, clusterBearing), 250, 2000);
+    const nearerPositions = [0, 90, 180, 270].map((bearing, index) =>
+      getDestination(CENTER, 3500 + index, bearing),
+    );
+    assert.deepEqual(
+      await assertNearestPlayers([...cluster, ...nearerPositions], nearerPositions.length),
+      FULL_RESULT,
+    );
+  });
+}
 
 test('a cluster beyond 5 km does not truncate the result', async () => {
   const cluster = createDisc(getDestination(CENTER, 6000, 45), 250, 1000);
-  assert.deepEqual(await assertNearestPlayers([...cluster, getDestination(CENTER, 4900, 180)]), {
+  assert.deepEqual(await assertNearestPlayers([...cluster, getDestination(CENTER, 4900, 180)], 1), {
     playerCount: 1,
     isTruncated: false,
   });
