@@ -1,0 +1,44 @@
+import { httpsCallable } from 'firebase/functions';
+import pTimeout from 'p-timeout';
+
+import { AppError, ClientReason } from '../lib/errors';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+// The callable SDK reports an unreachable server as `internal`.
+const REASONS_BY_FIREBASE_CODE = {
+  'auth/network-request-failed': ClientReason.NETWORK_FAILED,
+  'auth/timeout': ClientReason.TIMEOUT,
+  'functions/internal': ClientReason.NETWORK_FAILED,
+  'functions/unavailable': ClientReason.NETWORK_FAILED,
+  'functions/deadline-exceeded': ClientReason.TIMEOUT,
+  unavailable: ClientReason.NETWORK_FAILED,
+  'deadline-exceeded': ClientReason.TIMEOUT,
+  'permission-denied': ClientReason.PERMISSION_DENIED,
+};
+
+/** Converts an expected Firebase failure to an `AppError` and returns any other error as it is. */
+export function convertFirebaseError(error) {
+  const reason = error.details?.reason ?? REASONS_BY_FIREBASE_CODE[error.code];
+  return reason ? new AppError(reason, error.message, error.details) : error;
+}
+
+/** Awaits a Firebase request, which the SDK may otherwise leave pending on a stalled connection. */
+export async function awaitRequest(request, timeoutMs = REQUEST_TIMEOUT_MS) {
+  try {
+    return await pTimeout(request, {
+      milliseconds: timeoutMs,
+      message: new AppError(ClientReason.TIMEOUT, `No response within timeoutMs=${timeoutMs}`),
+    });
+  } catch (error) {
+    throw convertFirebaseError(error);
+  }
+}
+
+/** Returns `(firebase, input) => Promise<output>` for the Cloud Function `name`. */
+export function createCallable(name, timeoutMs) {
+  return async ({ functions }, input = {}) => {
+    const response = await awaitRequest(httpsCallable(functions, name)(input), timeoutMs);
+    return response.data;
+  };
+}

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout } from '../theme';
+import { ConnectionBar } from './ConnectionBar';
+
+/** The frame of every screen: the top safe area, its `header`, and the reconnecting bar. */
+export function Screen({ header, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      <ConnectionBar />
+      <View style={layout.fill}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,112 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, radius, spacing } from '../theme';
+import { Text } from './Text';
+
+function Backdrop(backdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.72}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+export function SheetBackground({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+/** Replaces the library's handle, whose accessibility texts are English. */
+export function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+/** A modal bottom sheet. It opens when mounted and closes when unmounted. */
+export function Sheet({ title, message, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isMountedRef = useRef(false);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current.present();
+    const backSubscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
+        : null;
+    return () => {
+      isMountedRef.current = false;
+      backSubscription?.remove();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // The library also calls this after the closing animation of an unmounted sheet.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={layout.stack}>
+            <Text role="heading" variant="subtitle">
+              {title}
+            </Text>
+            {message && <Text color={colors.foregroundSecondary}>{message}</Text>}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.borderStrong,
+  },
+});

@@ -1,0 +1,48 @@
+// Imported by path, because the package's index adds every icon (5 MB) to the bundle.
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
+import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
+import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import ChampionIcon from '@hugeicons/core-free-icons/ChampionIcon';
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import DashboardSquare01Icon from '@hugeicons/core-free-icons/DashboardSquare01Icon';
+import Gps01Icon from '@hugeicons/core-free-icons/Gps01Icon';
+import GpsOff01Icon from '@hugeicons/core-free-icons/GpsOff01Icon';
+import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
+import LocationOffline01Icon from '@hugeicons/core-free-icons/LocationOffline01Icon';
+import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
+import MapsIcon from '@hugeicons/core-free-icons/MapsIcon';
+import Radar01Icon from '@hugeicons/core-free-icons/Radar01Icon';
+import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
+import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
+import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
+import SmartPhone01Icon from '@hugeicons/core-free-icons/SmartPhone01Icon';
+import Sword03Icon from '@hugeicons/core-free-icons/Sword03Icon';
+import UserIcon from '@hugeicons/core-free-icons/UserIcon';
+import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
+
+export const ICONS = {
+  add: Add01Icon,
+  back: ArrowLeft01Icon,
+  battle: Sword03Icon,
+  clock: Clock01Icon,
+  device: SmartPhone01Icon,
+  forward: ArrowRight01Icon,
+  gpsOff: GpsOff01Icon,
+  grid: DashboardSquare01Icon,
+  location: Location01Icon,
+  locationOff: LocationOffline01Icon,
+  map: MapsIcon,
+  offline: WifiDisconnected01Icon,
+  player: UserIcon,
+  radar: Radar01Icon,
+  recenter: Gps01Icon,
+  refresh: RefreshIcon,
+  settings: Settings01Icon,
+  shield: Shield01Icon,
+  signOut: Logout01Icon,
+  success: CheckmarkCircle02Icon,
+  trophy: ChampionIcon,
+  warning: Alert02Icon,
+};

@@ -1,0 +1,17 @@
+/** Keyed by reason code. */
+export const errors = {
+  OFFLINE: '這個動作需要網路連線，請連線後再試',
+  NETWORK_FAILED: '連不上伺服器，請檢查網路後再試一次',
+  TIMEOUT: '連線逾時，請再試一次',
+  PERMISSION_DENIED: '伺服器沒有接受這個動作',
+  POSITION_UNAVAILABLE: '找不到你的位置，請到空曠處再試一次',
+  UNKNOWN: '發生預期外的錯誤，請再試一次',
+
+  UNAUTHENTICATED: '登入已失效，請重新登入',
+  SESSION_REVOKED: '你的帳號已在另一部裝置登入',
+  INVALID_INPUT: '資料格式不正確，請檢查後再試',
+  RATE_LIMITED: '操作太頻繁了，請稍後再試',
+  PROFILE_REQUIRED: '請先建立玩家檔案',
+  PROFILE_EXISTS: '這個帳號已經有玩家檔案了',
+  NICKNAME_TAKEN: '這個暱稱已經有人使用，換一個試試',
+};

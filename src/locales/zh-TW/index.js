@@ -1,0 +1,4 @@
+export * from './account';
+export * from './common';
+export * from './errors';
+export * from './nearby';

@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { NearbyScreen } from '../screens/nearby/NearbyScreen';
+import { MeScreen } from '../screens/player/MeScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function HomeTabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
+    </Tab.Navigator>
+  );
+}

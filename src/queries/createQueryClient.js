@@ -1,0 +1,37 @@
+import { SECOND_MS } from '@gatuo/functions/domain';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { AppError, ClientReason, isSessionError } from '../lib/errors';
+import { useSessionStore } from '../store/sessionStore';
+import { showErrorToast } from '../store/toastStore';
+import { signOutLocally } from './signOutLocally';
+
+export function createQueryClient({ firebase, crashReporter }, sessionId) {
+  function handleError(error) {
+    // A late refusal of an earlier session must not sign out the current one.
+    const isCurrentSession = useSessionStore.getState().session?.sessionId === sessionId;
+    if (isSessionError(error) && isCurrentSession) signOutLocally(firebase, error.reason);
+    if (!(error instanceof AppError)) crashReporter.reportError(error);
+  }
+
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: handleError }),
+    mutationCache: new MutationCache({
+      onError: (error, _input, _context, mutation) => {
+        handleError(error);
+        const hasSignedOut = isSessionError(error) && sessionId !== undefined;
+        const isShownInline = mutation.meta?.inlineReasons?.includes(error.reason);
+        if (!hasSignedOut && !isShownInline) showErrorToast(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        staleTime: 30 * SECOND_MS,
+        retry: (failureCount, error) =>
+          failureCount < 1 && error.reason === ClientReason.NETWORK_FAILED,
+      },
+      // TanStack would otherwise hold a mutation made offline and send it at an unknown later time.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

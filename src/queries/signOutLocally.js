@@ -1,0 +1,11 @@
+import { signOutOfFirebase } from '../api/sessionApi';
+import { clearSession, getCurrentPlayerId } from '../store/sessionStore';
+import { removePersistedCache } from './cachePersistence';
+
+/** Forgets the account on this device. `signOutReason` selects the sign-in screen's notice. */
+export async function signOutLocally(firebase, signOutReason = null) {
+  const playerId = getCurrentPlayerId();
+  if (!playerId) return;
+  clearSession(signOutReason);
+  await Promise.all([removePersistedCache(playerId), signOutOfFirebase(firebase)]);
+}

@@ -1,0 +1,24 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '../services/ServicesContext';
+import { queryKeys } from './queryKeys';
+
+/** Rechecks whenever the app returns to the foreground, for example from the system settings. */
+export function useLocationAccess() {
+  const { location } = useServices();
+  return useQuery({
+    queryKey: queryKeys.locationAccess(),
+    queryFn: () => location.getAccess(),
+    networkMode: 'always',
+    staleTime: 0,
+  });
+}
+
+export function useRequestLocationPermission() {
+  const { location } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => location.requestPermission(),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.locationAccess() }),
+  });
+}

@@ -1,0 +1,47 @@
+import { Reason } from '@gatuo/functions/domain';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { createPlayerProfile, setDiscoverable, watchAccount, watchPlayer } from '../api/playersApi';
+import { PERSISTED_QUERY_OPTIONS } from './cachePersistence';
+import { queryKeys } from './queryKeys';
+import { useSession } from './SessionContext';
+import { useLiveQuery } from './useLiveQuery';
+import { useOnlineMutation } from './useOnlineMutation';
+
+/** `data` is null only when the server has confirmed that there is no profile. */
+export function useOwnPlayer() {
+  const { playerId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.ownPlayer(),
+    subscribe: (firebase, observer) => watchPlayer(firebase, playerId, observer),
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+}
+
+export function useAccount() {
+  const { playerId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.account(),
+    subscribe: (firebase, observer) => watchAccount(firebase, playerId, observer),
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+}
+
+export function useCreateProfile() {
+  const queryClient = useQueryClient();
+  return useOnlineMutation(createPlayerProfile, {
+    inlineReasons: [Reason.NICKNAME_TAKEN],
+    onSuccess: (player) => queryClient.setQueryData(queryKeys.ownPlayer(), player),
+  });
+}
+
+export function useSetDiscoverable({ onSaved } = {}) {
+  const queryClient = useQueryClient();
+  return useOnlineMutation(setDiscoverable, {
+    onSuccess: () => {
+      // The next search publishes the position.
+      queryClient.invalidateQueries({ queryKey: queryKeys.nearby() });
+      onSaved?.();
+    },
+  });
+}

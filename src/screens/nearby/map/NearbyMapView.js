@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../../components/IconButton';
+import { createFittedCamera } from '../../../lib/mapScene';
+import { useServices } from '../../../services/ServicesContext';
+import { layout, spacing } from '../../../theme';
+import { MapUnavailable } from './MapUnavailable';
+import { createClusterIndex, createNearbyScene, expandCluster } from './nearbyScene';
+import { SelectionCard } from './SelectionCard';
+
+export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+  const [camera, setCamera] = useState(() => createFittedCamera(center, size));
+  const [zoom, setZoom] = useState(Math.floor(camera.zoom));
+  const [selectedKey, setSelectedKey] = useState(null);
+
+  const allItems = useMemo(() => [...items.players, ...items.venues], [items]);
+  const clusterIndex = useMemo(() => createClusterIndex(allItems), [allItems]);
+  const scene = useMemo(
+    () => createNearbyScene({ center, clusterIndex, zoom, selectedKey }),
+    [center, clusterIndex, zoom, selectedKey],
+  );
+  const selectedItem = allItems.find((item) => item.key === selectedKey);
+
+  function handleMarkerPress(markerId) {
+    const marker = scene.markers.features.find(({ properties }) => properties.id === markerId);
+    if (marker?.properties.clusterId === undefined) {
+      setSelectedKey(markerId);
+      return;
+    }
+    const expansion = expandCluster(clusterIndex, marker);
+    if (expansion.camera) setCamera(expansion.camera);
+    else onOpenGroup(expansion.items);
+  }
+
+  if (!MapView) return <MapUnavailable />;
+  if (hasFailed) return <MapUnavailable onRetry={() => setHasFailed(false)} />;
+  return (
+    <View role="group" aria-label={t('nearbyMap.label')} style={styles.map}>
+      <MapView
+        scene={scene}
+        camera={camera}
+        onZoomChange={(exactZoom) => setZoom(Math.floor(exactZoom))}
+        onMarkerPress={handleMarkerPress}
+        onMapPress={() => setSelectedKey(null)}
+        onLoadError={() => setHasFailed(true)}
+      />
+      <View style={styles.controls}>
+        <View style={styles.buttons}>
+          <IconButton
+            variant="outlined"
+            icon="recenter"
+            label={t('nearbyMap.recenter')}
+            onPress={() => setCamera(createFittedCamera(center, size))}
+          />
+        </View>
+        {selectedItem && <SelectionCard item={selectedItem} onPress={onOpenItem} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, marginTop: spacing.xs },
+  controls: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.md,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  buttons: { ...layout.row, alignSelf: 'flex-end' },
+});

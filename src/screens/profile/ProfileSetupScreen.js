@@ -1,0 +1,89 @@
+import { profileSchema, Reason } from '@gatuo/functions/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CountyGrid } from '../../components/CountyGrid';
+import { Field } from '../../components/Field';
+import { Form } from '../../components/Form';
+import { IconButton } from '../../components/IconButton';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useCreateProfile, useOwnPlayer } from '../../queries/useProfile';
+import { useSignOut } from '../../queries/useSignOut';
+import { colors } from '../../theme';
+import { NicknameField } from './NicknameField';
+
+function ProfileSetupForm() {
+  const { t } = useTranslation();
+  const createProfile = useCreateProfile();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: yupResolver(profileSchema),
+    defaultValues: { nickname: '' },
+  });
+  const county = useController({ control, name: 'county' });
+
+  function handleRefusal({ reason }) {
+    if (reason === Reason.NICKNAME_TAKEN)
+      setError('nickname', { type: reason }, { shouldFocus: true });
+  }
+
+  return (
+    <Form
+      submitLabel={t('profile.submit')}
+      isSubmitting={createProfile.isPending}
+      // The county grid is long, so its error is shown by the button, which is always visible.
+      errorMessage={
+        county.fieldState.error && t('validation.selection', { label: t('profile.county') })
+      }
+      onSubmit={handleSubmit((profile) =>
+        createProfile.mutate(profile, { onError: handleRefusal }),
+      )}
+    >
+      <Text color={colors.foregroundSecondary} align="center">
+        {t('profile.setupMessage')}
+      </Text>
+      <NicknameField control={control} />
+      <Field label={t('profile.county')} note={t('profile.countyHint')}>
+        <CountyGrid value={county.field.value} onChange={county.field.onChange} />
+      </Field>
+    </Form>
+  );
+}
+
+/** Shows the form only once the server has confirmed that the account has no profile. */
+export function ProfileSetupScreen() {
+  const { t } = useTranslation();
+  const ownPlayer = useOwnPlayer();
+  const signOut = useSignOut();
+  const needsProfile = ownPlayer.data === null;
+
+  const header = (
+    <ScreenHeader
+      title={t(needsProfile ? 'profile.setupTitle' : 'common.appName')}
+      hasBackButton={false}
+      action={
+        <IconButton
+          icon="signOut"
+          label={t('profile.switchAccount')}
+          color={colors.foregroundSecondary}
+          isDisabled={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      {needsProfile ? (
+        <ProfileSetupForm />
+      ) : (
+        <QueryState query={ownPlayer} skeleton={<ListSkeleton heroHeight={240} rowCount={3} />} />
+      )}
+    </Screen>
+  );
+}
