@@ -9,6 +9,8 @@ runScript(() =>
       '--platform=android',
       '--platform=ios',
       '--output-dir=build/native',
+      // Metro's cache keeps the inlined values of an earlier .env.
+      '--clear',
       ...process.argv.slice(2),
     ],
     { env: EXPO_ENVIRONMENT },
