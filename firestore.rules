@@ -16,8 +16,10 @@ service cloud.firestore {
           == get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data.activeSessionId;
     }
 
+    // Like the session, readable by its owner after revocation: both change in one commit, and
+    // denying the account's listener can drop the session's update from the same stream.
     match /accounts/{playerId} {
-      allow get: if isSignedInAs(playerId) && isActive();
+      allow get: if isSignedInAs(playerId);
     }
 
     // Readable after revocation, which is how a device learns of it.

@@ -5,7 +5,8 @@ import { App } from '../App';
 import { AccountChooser, googleSignIn } from './standIns/AccountChooser';
 import { createEmulatorClient } from './standIns/emulatorClient';
 
-// Each branch imports modules that fail to load on the other platform.
+// Each branch loads modules that fail on the other platform. Metro resolves both, and mapbox-gl
+// is a development dependency only so that @rnmapbox/maps resolves for the browser.
 const { authPersistence, deviceServices } =
   Platform.OS === 'web' ? require('./standIns/browser') : require('./standIns/phone');
 

@@ -44,7 +44,12 @@ const SUITES = {
   server: runServerTests,
   browser: (clients) => runPlaywright('e2e', clients),
   screenshots: (clients) => runPlaywright('screenshots', clients),
-  benchmark: () => runCommand('node', ['benchmarks/run.js', ...runnerArguments]),
+  benchmark: () =>
+    runCommand('node', [
+      '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
+      'benchmarks/run.js',
+      ...runnerArguments,
+    ]),
 };
 
 runScript(async () => {

@@ -7,6 +7,9 @@ import { BrowserMap } from './BrowserMap';
 
 registerBrowserFonts();
 
+// A phone draws no focus ring over a text field's own border.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+
 async function getDeviceId() {
   localStorage.deviceId ??= randomUUID();
   return localStorage.deviceId;

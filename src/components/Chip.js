@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     ...layout.tightRow,
     justifyContent: 'center',
     minHeight: 36,
-    paddingHorizontal: spacing.sm - 1,
+    paddingHorizontal: spacing.sm - 2,
     borderRadius: radius.pill,
     borderWidth: 1,
   },

@@ -7,6 +7,9 @@ import { Glow } from './Glow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+// On a screen this short, an inline illustration would push the explanation out of view.
+const SHORT_SCREEN_HEIGHT = 640;
+
 function Illustration({ size, icon, image, color }) {
   const ringSize = size * 0.34;
   return (
@@ -45,9 +48,12 @@ export function EmptyState({
 }) {
   const { height } = useWindowDimensions();
   const illustrationSize = isInline ? 124 : Math.min(240, Math.max(112, (height - 360) * 0.5));
+  const hasIllustration = !isInline || height > SHORT_SCREEN_HEIGHT;
   const content = (
     <View style={[styles.content, isInline && styles.inlineContent]}>
-      <Illustration size={illustrationSize} icon={icon} image={image} color={color} />
+      {hasIllustration && (
+        <Illustration size={illustrationSize} icon={icon} image={image} color={color} />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant={isInline ? 'heading' : 'subtitle'} align="center">
           {title}

@@ -41,5 +41,5 @@ export function GenerationFilter({ value, onChange, hasAllOption = false, counts
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, gap: spacing.xs + 1, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.gutter },
 });

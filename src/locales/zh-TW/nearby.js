@@ -1,6 +1,7 @@
 export const nearby = {
   title: '附近',
   summary: '5 公里內 {{playerCount}} 位玩家・{{venueCount}} 個場地',
+  shortSummary: '{{playerCount}} 位玩家・{{venueCount}} 個場地',
   truncatedSummary: '最近的 {{playerCount}} 位玩家・{{venueCount}} 個場地',
   noPosition: '尚未取得位置',
   searching: '正在掃描…',

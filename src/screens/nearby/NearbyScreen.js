@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useLocationAccess } from '../../queries/useLocationAccess';
 import { useNearby } from '../../queries/useNearby';
@@ -23,6 +24,7 @@ function NearbySearch({ isPrecise }) {
   const { t } = useTranslation();
   const mode = useSettingsStore((state) => state.nearbyMode);
   const generation = useSettingsStore((state) => state.nearbyGeneration);
+  const isNarrow = useIsNarrow();
   const nearby = useNearby({ isEnabled: useIsVisible() });
   const result = nearby.data;
   const items = useMemo(
@@ -32,7 +34,8 @@ function NearbySearch({ isPrecise }) {
 
   function getSubtitle() {
     if (!items) return t(nearby.isFetching ? 'nearby.searching' : 'nearby.noPosition');
-    return t(result.isTruncated ? 'nearby.truncatedSummary' : 'nearby.summary', {
+    const summaryKey = isNarrow ? 'nearby.shortSummary' : 'nearby.summary';
+    return t(result.isTruncated ? 'nearby.truncatedSummary' : summaryKey, {
       playerCount: items.players.length,
       venueCount: items.venues.length,
     });

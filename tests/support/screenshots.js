@@ -1,0 +1,20 @@
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+// Long enough for a sheet to settle and for a list to lay out again after a resize.
+const SETTLE_DELAY_MS = 550;
+
+/** Saves the page at each phone size. `prepare` runs after each resize, for example to scroll. */
+export async function captureState(page, name, prepare) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.evaluate(() => document.fonts.ready);
+    await prepare?.();
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${viewport.width}x${viewport.height}/${name}.png`,
+    });
+  }
+}
