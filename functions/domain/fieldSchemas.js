@@ -21,24 +21,43 @@ export const latitudeSchema = numberSchema.required().min(-90).max(90);
 export const longitudeSchema = numberSchema.required().min(-180).max(180);
 export const documentIdSchema = string().transform(restoreOriginal).required().matches(DOCUMENT_ID);
 
+function createVisibleCharactersTest(isInvalid) {
+  return {
+    name: 'visibleCharacters',
+    message: '${path} must not contain control or invisible characters',
+    test: (value) => !value || !isInvalid(value),
+  };
+}
+
+function createMaxLengthTest(maxLength) {
+  return {
+    name: 'maxLength',
+    message: `\${path} must have at most ${maxLength} characters`,
+    test: (value) => !value || countCharacters(value) <= maxLength,
+  };
+}
+
 /** A required single line of text, normalised, with lengths counted in code points. */
 export function createNameSchema({ minLength, maxLength }) {
   return requiredStringSchema
-    .test(
-      'visibleCharacters',
-      '${path} must not contain control or invisible characters',
-      (value) => !value || !hasInvisibleCharacters(value),
-    )
+    .test(createVisibleCharactersTest(hasInvisibleCharacters))
     .test(
       'minLength',
       `\${path} must have at least ${minLength} characters`,
       (value) => !value || countCharacters(value) >= minLength,
     )
+    .test(createMaxLengthTest(maxLength));
+}
+
+/** Optional normalised text that may contain line breaks and tabs. The default is ''. */
+export function createMultilineTextSchema({ maxLength }) {
+  return string()
+    .transform(normalizeOriginal)
+    .default('')
     .test(
-      'maxLength',
-      `\${path} must have at most ${maxLength} characters`,
-      (value) => !value || countCharacters(value) <= maxLength,
-    );
+      createVisibleCharactersTest((text) => hasInvisibleCharacters(text.replace(/[\n\t]/g, ' '))),
+    )
+    .test(createMaxLengthTest(maxLength));
 }
 
 /** A required member of `codes`. */

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { COUNTY_CODES } from './counties.js';
 import { booleanSchema, createEnumSchema, createNameSchema } from './fieldSchemas.js';
+import { mediaKeySchema } from './media.js';
 
 export const NICKNAME_MIN_LENGTH = 2;
 export const NICKNAME_MAX_LENGTH = 16;
@@ -23,5 +24,7 @@ export const nicknameSchema = createNameSchema({
 export const countySchema = createEnumSchema(COUNTY_CODES);
 export const profileSchema = object({ nickname: nicknameSchema, county: countySchema });
 
-export const createPlayerProfileSchema = profileSchema;
+export const createPlayerProfileSchema = profileSchema.shape({
+  avatarKey: mediaKeySchema.nullable(),
+});
 export const setDiscoverableSchema = object({ isDiscoverable: booleanSchema.required() });

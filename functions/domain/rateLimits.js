@@ -1,5 +1,5 @@
 import { DomainError, Reason } from './errors.js';
-import { HOUR_MS, MINUTE_MS } from './time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
 /** Sliding windows per player, by action. */
 export const RATE_LIMITS = Object.freeze({
@@ -7,6 +7,7 @@ export const RATE_LIMITS = Object.freeze({
     { maxCalls: 20, windowMs: MINUTE_MS },
     { maxCalls: 300, windowMs: HOUR_MS },
   ],
+  uploadMedia: [{ maxCalls: 200, windowMs: DAY_MS }],
 });
 
 /**

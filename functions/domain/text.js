@@ -6,7 +6,7 @@ const INVISIBLE_CHARACTER =
   /^\p{M}|[\p{Cc}\p{Cf}\p{Cs}\p{Co}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 export function normalizeText(text) {
-  return text.normalize('NFC').trim();
+  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
 /** Counts the code points of the normalised `text`. */
