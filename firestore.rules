@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. playerLocations, nicknames and rateLimits have no rule
-// because only the server uses them.
+// Whatever is not allowed here is denied. playerLocations, nicknames, rateLimits, media and
+// mediaFiles have no rule because only the server uses them.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedInAs(playerId) {
@@ -29,6 +29,62 @@ service cloud.firestore {
 
     match /players/{playerId} {
       allow read: if isActive();
+    }
+
+    match /tops/{topId} {
+      // The limits repeat functions/domain/tops.js. A pattern counts code points, as the form does.
+      function hasValidContent(top) {
+        return top.name is string
+          && top.name.matches('[^\\p{Cc}]{1,30}')
+          && top.name.trim() != ''
+          && top.generation in ['WOOD', 'OLD', 'METAL', 'BURST', 'X']
+          && top.partsText is string
+          && top.partsText.matches('(?s).{0,500}');
+      }
+
+      function isAvailableMedia(media) {
+        return media.ownerId == request.auth.uid
+          && media.referencedBy in [null, 'tops/' + topId];
+      }
+
+      function canReferencePhoto(photoKey) {
+        return photoKey == null
+          || (photoKey is string
+            && isAvailableMedia(get(/databases/$(database)/documents/media/$(photoKey)).data));
+      }
+
+      function isNewTop(top) {
+        return topId.matches('[A-Za-z0-9-]{1,64}')
+          && top.keys().hasOnly([
+            'ownerId', 'name', 'generation', 'partsText', 'photoKey', 'pinned', 'pinIndex', 'createdAt'
+          ])
+          && top.pinned == false
+          && top.pinIndex == null
+          && top.createdAt is int;
+      }
+
+      // A trigger maintains topCount, so a burst of creates can pass the limit before it runs.
+      function isBelowTopLimit() {
+        return get(/databases/$(database)/documents/players/$(request.auth.uid))
+          .data.get('topCount', 0) < 500;
+      }
+
+      allow read: if isActive();
+      allow create: if isActive()
+        && isSignedInAs(request.resource.data.ownerId)
+        && isNewTop(request.resource.data)
+        && hasValidContent(request.resource.data)
+        && canReferencePhoto(request.resource.data.photoKey)
+        && isBelowTopLimit();
+      allow update: if isActive()
+        && isSignedInAs(resource.data.ownerId)
+        && request.resource.data.diff(resource.data).affectedKeys()
+          .hasOnly(['name', 'generation', 'partsText', 'photoKey'])
+        && hasValidContent(request.resource.data)
+        && (request.resource.data.photoKey == resource.data.photoKey
+          || canReferencePhoto(request.resource.data.photoKey));
+      // Deleting a top that does not exist is allowed, so that a replay is harmless.
+      allow delete: if isActive() && (resource == null || isSignedInAs(resource.data.ownerId));
     }
 
     match /venues/{venueId} {

@@ -3,10 +3,13 @@ import * as domain from './domain/index.js';
 import { requireGoogleSignIn, requireSession } from './lib/authorization.js';
 import { createCallable } from './lib/createCallable.js';
 import { createScheduledFunction } from './lib/createScheduledFunction.js';
+import { createWriteTrigger } from './lib/createWriteTrigger.js';
+import { createMediaEndpoint } from './media/createMediaEndpoint.js';
 import * as nearby from './nearby/index.js';
 import * as players from './players/index.js';
 import { SCHEDULED_JOBS } from './scheduledJobs.js';
 import * as sessions from './sessions/index.js';
+import * as tops from './tops/index.js';
 
 initializeApp();
 
@@ -33,4 +36,12 @@ export const setDiscoverable = createCallable(
 
 export const searchNearby = createCallable(nearby.searchNearby, domain.searchNearbySchema);
 
+export const setPinnedTops = createCallable(tops.setPinnedTops, domain.setPinnedTopsSchema);
+export const handleTopWrite = createWriteTrigger('tops', tops.handleTopWrite);
+
+export const media = createMediaEndpoint();
+
+export const deleteUnreferencedMedia = createScheduledFunction(
+  SCHEDULED_JOBS.deleteUnreferencedMedia,
+);
 export const deleteStalePositions = createScheduledFunction(SCHEDULED_JOBS.deleteStalePositions);

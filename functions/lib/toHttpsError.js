@@ -9,6 +9,11 @@ const CODES_BY_REASON = {
   [Reason.NICKNAME_TAKEN]: 'already-exists',
   [Reason.PROFILE_EXISTS]: 'already-exists',
   [Reason.RATE_LIMITED]: 'resource-exhausted',
+  [Reason.NOT_OWNER]: 'permission-denied',
+  [Reason.MEDIA_NOT_FOUND]: 'not-found',
+  [Reason.PHOTO_TOO_LARGE]: 'invalid-argument',
+  [Reason.INVALID_IMAGE]: 'invalid-argument',
+  [Reason.IMAGE_TOO_MANY_PIXELS]: 'invalid-argument',
 };
 
 export function toHttpsError({ reason, message, details }) {

@@ -1,8 +1,13 @@
 import { DomainError, Reason } from '../domain/index.js';
+import { writeReference } from '../media/mediaDocuments.js';
+import { assertMediaAvailable } from '../media/mediaReferences.js';
 import { getNicknameRef } from './getNicknameRef.js';
 
 /** A retry with the same nickname returns the stored player and changes nothing. */
-export async function createPlayerProfile({ db, playerId, nowMs }, { nickname, county }) {
+export async function createPlayerProfile(
+  { db, playerId, nowMs },
+  { nickname, county, avatarKey = null },
+) {
   const playerRef = db.doc(`players/${playerId}`);
   const nicknameRef = getNicknameRef(db, nickname);
 
@@ -23,13 +28,18 @@ export async function createPlayerProfile({ db, playerId, nowMs }, { nickname, c
         `nickname "${nickname}" belongs to another player.`,
       );
     }
+    if (avatarKey) {
+      await assertMediaAvailable({ db, transaction, playerId }, avatarKey);
+      writeReference({ db, transaction }, avatarKey, playerRef.path);
+    }
     const player = {
       authSubject: playerId,
       nickname,
-      avatarKey: null,
+      avatarKey,
       county,
       countyChangedAt: null,
       generations: [],
+      topCount: 0,
       createdAt: nowMs,
     };
     transaction.create(playerRef, player);

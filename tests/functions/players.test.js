@@ -27,6 +27,7 @@ test('createPlayerProfile stores the trimmed nickname and no undeclared field', 
     county: 'KHH',
     countyChangedAt: null,
     generations: [],
+    topCount: 0,
     createdAt: player.createdAt,
   };
   assert.deepEqual(player, { id, ...expectedFields });

@@ -12,7 +12,7 @@ const getDocument = (client, path) => getDoc(doc(client, path));
 const listDocuments = (client, name, ...filters) =>
   getDocs(query(collection(client, name), ...filters));
 
-for (const name of ['players', 'venues', 'battles']) {
+for (const name of ['players', 'tops', 'venues', 'battles']) {
   describe(`${name}: get`, () => {
     const path = `${name}/${owner.id}`;
 
@@ -30,7 +30,7 @@ for (const name of ['players', 'venues', 'battles']) {
   });
 }
 
-for (const name of ['players', 'venues']) {
+for (const name of ['players', 'tops', 'venues']) {
   describe(`${name}: list`, () => {
     test('allows an active player', () => assertSucceeds(listDocuments(owner.active, name)));
     test('denies a revoked session', () => assertFails(listDocuments(owner.revoked, name)));
@@ -81,7 +81,14 @@ describe('sessions', () => {
     assertFails(listDocuments(owner.active, 'sessions', where('playerId', '==', owner.id))));
 });
 
-for (const name of ['playerLocations', 'nicknames', 'rateLimits', 'undeclaredCollection']) {
+for (const name of [
+  'playerLocations',
+  'nicknames',
+  'rateLimits',
+  'media',
+  'mediaFiles',
+  'undeclaredCollection',
+]) {
   test(`${name}: denies reads, even of the player's own document`, async () => {
     await seedDocument(`${name}/${owner.id}`, { playerId: owner.id });
     await assertFails(getDocument(owner.active, `${name}/${owner.id}`));

@@ -11,6 +11,8 @@ const SERVER_WRITTEN_COLLECTIONS = [
   'venues',
   'battles',
   'rateLimits',
+  'media',
+  'mediaFiles',
   'undeclaredCollection',
 ];
 

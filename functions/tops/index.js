@@ -1,0 +1,2 @@
+export { handleTopWrite } from './handleTopWrite.js';
+export { setPinnedTops } from './setPinnedTops.js';
