@@ -2,12 +2,14 @@ import { refreshBattles, seedBattles } from './battles.mjs';
 import { refreshPlayerLocations, seedPlayerLocations } from './playerLocations.mjs';
 import { seedPlayers } from './players.mjs';
 import { seedTestLogins } from './testLogins.mjs';
+import { seedTops } from './tops.mjs';
 import { seedVenues } from './venues.mjs';
 
 /** Fills empty emulators. The same `nowMs` always gives the same documents. */
 export async function seedDemoData({ db, auth, nowMs }) {
   await seedTestLogins({ auth });
   await seedPlayers({ db, nowMs });
+  await seedTops({ db, nowMs });
   await seedPlayerLocations({ db, nowMs });
   await seedVenues({ db, nowMs });
   await seedBattles({ db, nowMs });

@@ -7,10 +7,10 @@ function getNearbyPosition(distanceMeters, bearingDegrees) {
   return getDestination(DEFAULT_POSITION, distanceMeters, bearingDegrees);
 }
 
-// Columns: key, nickname, county, generations (main generation first), position.
+// Columns: key, nickname, county, generations of the collection (main one first), position.
 const PLAYER_ROWS = [
   // Within 5 km of the default position. Three share a bearing, so that their markers merge.
-  ['xiaoyu', '旋風小宇', 'TPE', ['X', 'BURST', 'METAL'], DEFAULT_POSITION],
+  ['xiaoyu', '旋風小宇', 'TPE', ['X', 'BURST', 'METAL', 'OLD', 'WOOD'], DEFAULT_POSITION],
   ['qingtian', '晴天旋風', 'TPE', ['BURST', 'X'], getNearbyPosition(2000, 38)],
   ['xiaokai', '小凱', 'TPE', ['X', 'BURST'], getNearbyPosition(600, 305)],
   ['leishen', '信義雷神', 'TPE', ['X', 'BURST', 'METAL'], getNearbyPosition(4000, 102)],

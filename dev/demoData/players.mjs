@@ -6,12 +6,11 @@ import { createAccountDocument } from '../../functions/sessions/createAccountDoc
 import { DEMO_PLAYERS } from './playerTable.mjs';
 import { createSeededRandom } from './random.mjs';
 
-async function seedPlayer({ db, nowMs }, { id, nickname, county, generations }) {
+async function seedPlayer({ db, nowMs }, { id, nickname, county }) {
   const context = { db, playerId: id, nowMs };
   await db.doc(`accounts/${id}`).set(createAccountDocument());
   await createPlayerProfile(context, { nickname, county });
   await setDiscoverable(context, { isDiscoverable: true });
-  await db.doc(`players/${id}`).update({ generations });
 }
 
 export async function seedPlayers({ db, nowMs }) {

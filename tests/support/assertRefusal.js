@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-/** Asserts that the callable's `promise` rejects with `expectedReason`, and returns the error. */
+/** Asserts that a server request's `promise` rejects with `expectedReason`, and returns the error. */
 export async function assertRefusal(promise, expectedReason) {
   const error = await promise.then(
     () => assert.fail(`The call succeeded, expected ${expectedReason}.`),

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { getGridCell, HOUR_MS } from '../../functions/domain/index.js';
 
 /** 12 lowercase hexadecimal digits: valid as a document id, a project id suffix and a nickname. */
@@ -31,6 +31,21 @@ export function buildPlayerLocation(position, overrides) {
     nickname: createUniqueId(),
     avatarKey: null,
     generations: [],
+    ...overrides,
+  };
+}
+
+export function buildTop(ownerId, overrides) {
+  return {
+    id: randomUUID(),
+    ownerId,
+    name: `陀螺 ${createUniqueId()}`,
+    generation: 'X',
+    partsText: '',
+    photoKey: null,
+    pinned: false,
+    pinIndex: null,
+    createdAt: Date.now(),
     ...overrides,
   };
 }

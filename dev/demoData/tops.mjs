@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import { DAY_MS, MAX_PINNED_TOPS } from '@gatuo/functions/domain';
+
+import { uploadMedia } from '../../functions/media/uploadMedia.js';
+import { refreshPlayerSummary } from '../../functions/players/refreshPlayerSummary.js';
+import { DEMO_PLAYERS, getDemoPlayerId } from './playerTable.mjs';
+import { renderTopPhoto } from './topPhotos.mjs';
+import { FEATURED_TOP_NAMES, TOPS_BY_GENERATION } from './topTable.mjs';
+
+const FEATURED_PLAYER_ID = getDemoPlayerId('xiaoyu');
+// Encoding dominates the seeding time, so only the first players in the table get photos.
+const PHOTOGRAPHED_PLAYER_COUNT = 8;
+const FEATURED_PHOTO_COUNT = 10;
+
+function createDeterministicUuid(seed) {
+  const digits = createHash('sha256').update(seed).digest('hex');
+  return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+}
+
+function selectTops({ id, generations }, playerIndex) {
+  if (id === FEATURED_PLAYER_ID) {
+    const allTops = Object.values(TOPS_BY_GENERATION).flat();
+    return FEATURED_TOP_NAMES.map((name) => allTops.find(({ fields }) => fields.name === name));
+  }
+  // A second top makes the first generation the main one.
+  return [generations[0], ...generations].map((generation, topIndex) => {
+    const candidates = TOPS_BY_GENERATION[generation];
+    return candidates[(playerIndex + topIndex) % candidates.length];
+  });
+}
+
+function getPhotoCount({ id }, playerIndex) {
+  if (id === FEATURED_PLAYER_ID) return FEATURED_PHOTO_COUNT;
+  return playerIndex < PHOTOGRAPHED_PLAYER_COUNT ? 2 : 0;
+}
+
+async function seedCollection({ db, nowMs }, player, playerIndex) {
+  const playerId = player.id;
+  const pinCount = MAX_PINNED_TOPS - (playerIndex % MAX_PINNED_TOPS);
+  const batch = db.batch();
+
+  for (const [topIndex, { fields, photo }] of selectTops(player, playerIndex).entries()) {
+    const hasPhoto = topIndex < getPhotoCount(player, playerIndex);
+    const photoKey = hasPhoto ? createDeterministicUuid(`photo:${playerId}:${topIndex}`) : null;
+    if (hasPhoto) {
+      await uploadMedia(
+        { db, playerId, nowMs },
+        { key: photoKey, bytes: await renderTopPhoto(photo) },
+      );
+    }
+    const pinned = topIndex < pinCount;
+    batch.set(db.doc(`tops/${createDeterministicUuid(`top:${playerId}:${topIndex}`)}`), {
+      ownerId: playerId,
+      ...fields,
+      photoKey,
+      pinned,
+      pinIndex: pinned ? topIndex : null,
+      createdAt: nowMs - (topIndex + 1) * 4 * DAY_MS,
+    });
+  }
+  await batch.commit();
+  // The trigger does the same later, but the positions seeded next copy the generations.
+  await refreshPlayerSummary({ db }, playerId);
+}
+
+export async function seedTops({ db, nowMs }) {
+  await Promise.all(
+    DEMO_PLAYERS.map((player, playerIndex) => seedCollection({ db, nowMs }, player, playerIndex)),
+  );
+}
