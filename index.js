@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@gatuo/functions/domain';
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
@@ -5,19 +6,29 @@ import { createAuthPersistence } from './src/services/authPersistence';
 import { readConfiguration } from './src/services/configuration';
 import { createCrashReporter } from './src/services/crashReporter';
 import { createDeviceServices } from './src/services/createDeviceServices';
+import { createFirebaseMediaStore } from './src/services/createFirebaseMediaStore';
 import { createFirebaseClient } from './src/services/firebase';
 import { createGoogleSignIn } from './src/services/googleSignIn';
 
 const configuration = readConfiguration();
 
+const crashReporter = createCrashReporter({ dsn: configuration.sentryDsn });
+const deviceServices = createDeviceServices(configuration);
+const firebase = createFirebaseClient({
+  options: configuration.firebase,
+  persistence: createAuthPersistence(),
+});
+
 const services = {
-  crashReporter: createCrashReporter({ dsn: configuration.sentryDsn }),
-  firebase: createFirebaseClient({
-    options: configuration.firebase,
-    persistence: createAuthPersistence(),
-  }),
+  crashReporter,
+  firebase,
   googleSignIn: createGoogleSignIn(configuration.google),
-  ...createDeviceServices(configuration),
+  mediaStore: createFirebaseMediaStore({
+    firebase,
+    functionsUrl: `https://${FUNCTIONS_REGION}-${configuration.firebase.projectId}.cloudfunctions.net`,
+    photoFiles: deviceServices.photoFiles,
+  }),
+  ...deviceServices,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -12,10 +12,12 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@sentry',
   '@shopify/flash-list',
   'kdbush',
+  'p-limit',
   'p-timeout',
   'react-error-boundary',
   'standard-navigation',
   'supercluster',
+  'yocto-queue',
 ];
 const [, ...untransformedBabelPlugins] = expoPreset.transformIgnorePatterns;
 

@@ -32,7 +32,10 @@ module.exports = defineConfig({
       testDir: 'tests/screenshots',
       testMatch: '*.spec.js',
       use: { deviceScaleFactor: 2 },
+      // The specs share one demo login, and an account is active on one device at a time.
+      workers: 1,
     },
+    { name: 'benchmark', testDir: 'benchmarks/screens', workers: 1, timeout: 300_000 },
   ],
   webServer: {
     command: `sirv build/web --host ${HOST} --port ${PORT} --single --quiet`,

@@ -41,6 +41,7 @@ async function runPlaywright(projectName, { auth, db }) {
 }
 
 const SUITES = {
+  screenBenchmark: (clients) => runPlaywright('benchmark', clients),
   server: runServerTests,
   browser: (clients) => runPlaywright('e2e', clients),
   screenshots: (clients) => runPlaywright('screenshots', clients),

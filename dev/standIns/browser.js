@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { registerBrowserFonts } from './browserFonts';
 import { browserLocation, simulateSettingsVisit } from './browserLocation';
 import { BrowserMap } from './BrowserMap';
+import { browserPhotoFiles, pickBrowserPhoto } from './browserPhotos';
 
 registerBrowserFonts();
 
@@ -20,6 +21,8 @@ export const authPersistence = browserLocalPersistence;
 export const deviceServices = {
   getDeviceId,
   location: browserLocation,
+  photoFiles: browserPhotoFiles,
+  pickPhoto: pickBrowserPhoto,
   openAppSettings: simulateSettingsVisit,
   MapView: BrowserMap,
 };

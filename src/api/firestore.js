@@ -1,9 +1,28 @@
-import { disableNetwork, enableNetwork, onSnapshot } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+} from 'firebase/firestore';
 
-import { convertFirebaseError } from './request';
+import { awaitRequest, convertFirebaseError } from './request';
 
 function parseDocument(snapshot) {
   return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+function parseDocuments(snapshot) {
+  return snapshot.docs.map(parseDocument);
+}
+
+// The plain `getDoc` and `getDocs` would answer from an empty memory cache when offline.
+export async function fetchDocument(reference) {
+  return parseDocument(await awaitRequest(getDocFromServer(reference)));
+}
+
+export async function fetchDocuments(documentQuery) {
+  return parseDocuments(await awaitRequest(getDocsFromServer(documentQuery)));
 }
 
 /** Offline, the SDK emits empty or partial `fromCache` snapshots, which must not replace data. */

@@ -7,7 +7,7 @@ import {
 } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
-import { watchDocument } from './firestore';
+import { fetchDocument, watchDocument } from './firestore';
 import { awaitRequest, createCallable } from './request';
 
 const requestSessionClaim = createCallable('claimSession');
@@ -40,6 +40,10 @@ export function signOutOfFirebase({ auth }) {
 
 export function watchAuthUserId({ auth }, onChange) {
   return onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
+}
+
+export function fetchSession({ db }, sessionId) {
+  return fetchDocument(doc(db, 'sessions', sessionId));
 }
 
 export function watchSession({ db }, sessionId, observer) {

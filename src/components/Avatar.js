@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getInitial } from '../lib/getInitial';
 import { avatarColors, createGlow, createTint, layout, radius } from '../theme';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 function getAvatarColor(playerId) {
@@ -9,8 +10,15 @@ function getAvatarColor(playerId) {
   return avatarColors[checksum % avatarColors.length];
 }
 
-/** `player` is `{ id, nickname }`. */
-export function Avatar({ player, size = 40, color = getAvatarColor(player.id), hasGlow, style }) {
+/** `player` is `{ id, nickname, avatarKey }`. The initial shows until the photo has loaded. */
+export function Avatar({
+  player,
+  photoUri,
+  size = 40,
+  color = getAvatarColor(player.id),
+  hasGlow,
+  style,
+}) {
   const fontSize = Math.round(size * 0.42);
   return (
     <View
@@ -30,10 +38,20 @@ export function Avatar({ player, size = 40, color = getAvatarColor(player.id), h
       >
         {getInitial(player.nickname)}
       </Text>
+      {player.avatarKey && (
+        <Photo
+          isThumbnail
+          photoKey={player.avatarKey}
+          uri={photoUri}
+          recyclingKey={player.avatarKey}
+          style={styles.photo}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   avatar: { ...layout.center, borderRadius: radius.pill, borderWidth: 1.5 },
+  photo: { ...layout.overlay, borderRadius: radius.pill },
 });

@@ -5,11 +5,18 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** `variant` is 'plain', 'outlined' or 'primary'. */
-export function IconButton({ icon, variant = 'plain', color, style, ...touchableProps }) {
+export function IconButton({
+  icon,
+  iconSize = 22,
+  variant = 'plain',
+  color,
+  style,
+  ...touchableProps
+}) {
   const iconColor = variant === 'primary' ? colors.background : color;
   return (
     <Touchable style={[styles.button, styles[variant], style]} {...touchableProps}>
-      <Icon name={icon} size={22} color={iconColor} />
+      <Icon name={icon} size={iconSize} color={iconColor} />
     </Touchable>
   );
 }

@@ -7,6 +7,13 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, fontFamily, MAX_FONT_SCALE, radius, sizes, spacing, typography } from '../theme';
 import { Field } from './Field';
 
+export const TEXT_INPUT_PROPS = {
+  keyboardAppearance: 'dark',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+  placeholderTextColor: colors.foregroundTertiary,
+  selectionColor: colors.accent,
+};
+
 /**
  * A text input bound to the react-hook-form field `name`. `maxLength` only drives the counter and
  * the message: limiting or rewriting the native value would break Zhuyin composition.
@@ -40,10 +47,7 @@ export function TextField({ control, name, label, hint, minLength, maxLength, ..
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.foregroundTertiary}
-        selectionColor={colors.accent}
+        {...TEXT_INPUT_PROPS}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

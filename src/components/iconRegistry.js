@@ -1,20 +1,30 @@
 // Imported by path, because the package's index adds every icon (5 MB) to the bundle.
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
+import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
+import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import ChampionIcon from '@hugeicons/core-free-icons/ChampionIcon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import DashboardSquare01Icon from '@hugeicons/core-free-icons/DashboardSquare01Icon';
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Gps01Icon from '@hugeicons/core-free-icons/Gps01Icon';
 import GpsOff01Icon from '@hugeicons/core-free-icons/GpsOff01Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import LocationOffline01Icon from '@hugeicons/core-free-icons/LocationOffline01Icon';
 import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import MapsIcon from '@hugeicons/core-free-icons/MapsIcon';
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import PinIcon from '@hugeicons/core-free-icons/PinIcon';
+import PinOffIcon from '@hugeicons/core-free-icons/PinOffIcon';
 import Radar01Icon from '@hugeicons/core-free-icons/Radar01Icon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
 import SmartPhone01Icon from '@hugeicons/core-free-icons/SmartPhone01Icon';
@@ -26,23 +36,33 @@ export const ICONS = {
   add: Add01Icon,
   back: ArrowLeft01Icon,
   battle: Sword03Icon,
+  camera: Camera01Icon,
   clock: Clock01Icon,
+  close: Cancel01Icon,
+  delete: Delete02Icon,
   device: SmartPhone01Icon,
+  down: ArrowDown01Icon,
+  edit: PencilEdit02Icon,
   forward: ArrowRight01Icon,
   gpsOff: GpsOff01Icon,
   grid: DashboardSquare01Icon,
+  image: Image01Icon,
   location: Location01Icon,
   locationOff: LocationOffline01Icon,
   map: MapsIcon,
   offline: WifiDisconnected01Icon,
+  pin: PinIcon,
   player: UserIcon,
   radar: Radar01Icon,
   recenter: Gps01Icon,
   refresh: RefreshIcon,
+  search: Search01Icon,
   settings: Settings01Icon,
   shield: Shield01Icon,
   signOut: Logout01Icon,
   success: CheckmarkCircle02Icon,
   trophy: ChampionIcon,
+  unpin: PinOffIcon,
+  up: ArrowUp01Icon,
   warning: Alert02Icon,
 };

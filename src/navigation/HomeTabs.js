@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { NearbyScreen } from '../screens/nearby/NearbyScreen';
 import { MeScreen } from '../screens/player/MeScreen';
 import { TabBar } from './TabBar';
@@ -10,6 +11,7 @@ export function HomeTabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen name="Collection" component={CollectionScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

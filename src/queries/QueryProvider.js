@@ -6,6 +6,7 @@ import { useServices } from '../services/ServicesContext';
 import { createPersistOptions } from './cachePersistence';
 import { createQueryClient } from './createQueryClient';
 import { SessionContext } from './SessionContext';
+import { TopSyncProvider } from './topEdits/TopSyncProvider';
 
 /** Render with `key={session?.sessionId}`, so that no data passes from one session to the next. */
 export function QueryProvider({ session, children }) {
@@ -16,7 +17,9 @@ export function QueryProvider({ session, children }) {
   if (!session) return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <SessionContext value={session}>{children}</SessionContext>
+      <SessionContext value={session}>
+        <TopSyncProvider>{children}</TopSyncProvider>
+      </SessionContext>
     </PersistQueryClientProvider>
   );
 }

@@ -1,18 +1,12 @@
 import { SECOND_MS } from '@gatuo/functions/domain';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { AppError, ClientReason, isSessionError } from '../lib/errors';
-import { useSessionStore } from '../store/sessionStore';
+import { ClientReason, isSessionError } from '../lib/errors';
 import { showErrorToast } from '../store/toastStore';
-import { signOutLocally } from './signOutLocally';
+import { handleRequestError } from './handleRequestError';
 
-export function createQueryClient({ firebase, crashReporter }, sessionId) {
-  function handleError(error) {
-    // A late refusal of an earlier session must not sign out the current one.
-    const isCurrentSession = useSessionStore.getState().session?.sessionId === sessionId;
-    if (isSessionError(error) && isCurrentSession) signOutLocally(firebase, error.reason);
-    if (!(error instanceof AppError)) crashReporter.reportError(error);
-  }
+export function createQueryClient(services, sessionId) {
+  const handleError = (error) => handleRequestError(services, sessionId, error);
 
   return new QueryClient({
     queryCache: new QueryCache({ onError: handleError }),

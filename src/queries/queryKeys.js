@@ -5,4 +5,5 @@ export const queryKeys = {
   ownPlayer: () => ['ownPlayer'],
   locationAccess: () => ['locationAccess'],
   nearby: () => ['nearby'],
+  ownTops: () => ['ownTops'],
 };

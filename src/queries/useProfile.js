@@ -7,6 +7,7 @@ import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
 import { useLiveQuery } from './useLiveQuery';
 import { useOnlineMutation } from './useOnlineMutation';
+import { usePhotoMutation } from './usePhotoMutation';
 
 /** `data` is null only when the server has confirmed that there is no profile. */
 export function useOwnPlayer() {
@@ -29,7 +30,8 @@ export function useAccount() {
 
 export function useCreateProfile() {
   const queryClient = useQueryClient();
-  return useOnlineMutation(createPlayerProfile, {
+  return usePhotoMutation(createPlayerProfile, {
+    keyField: 'avatarKey',
     inlineReasons: [Reason.NICKNAME_TAKEN],
     onSuccess: (player) => queryClient.setQueryData(queryKeys.ownPlayer(), player),
   });

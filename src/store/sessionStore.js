@@ -22,6 +22,10 @@ export function clearSession(signOutReason) {
   useSessionStore.setState({ ...SIGNED_OUT_STATE, signOutReason });
 }
 
+export function isCurrentSession(sessionId) {
+  return useSessionStore.getState().session?.sessionId === sessionId;
+}
+
 export function getCurrentPlayerId() {
   return useSessionStore.getState().session?.playerId;
 }

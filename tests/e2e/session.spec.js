@@ -13,6 +13,7 @@ import {
   setOffline,
   signIn,
   signInAsNewPlayer,
+  signOut,
   test,
   waitForCachedQuery,
   waitForHome,
@@ -26,13 +27,6 @@ async function submitProfile(page, nickname) {
   await page.getByLabel('暱稱').fill(nickname);
   await getControl(page, 'radio', '高雄市').click();
   await getButton(page, '開始尬陀').click();
-}
-
-async function signOut(page) {
-  await openTab(page, '我的');
-  await getButton(page, '登出').click();
-  await getButton(getSheet(page), '登出').click();
-  await expect(getButton(page, '使用 Google 帳戶登入')).toBeVisible();
 }
 
 test('a new account sets up a profile and reaches Home', async ({ page }) => {

@@ -5,7 +5,7 @@ import {
   getSheet,
   getText,
   openApp,
-  openTab,
+  openSignOutSheet,
   signIn,
   signInAsNewPlayer,
   test,
@@ -33,8 +33,7 @@ test('profile setup', async ({ page }) => {
 
 test('signing out', async ({ page }) => {
   const { email } = await signInAsNewPlayer(page);
-  await openTab(page, '我的');
-  await getButton(page, '登出').click();
+  await openSignOutSheet(page);
   await captureState(page, 'sign-out');
   await createTestSession({ email });
   await expect(getText(page, /這部裝置已登出/)).toBeVisible();

@@ -90,6 +90,17 @@ export async function signInAsNewPlayer(page, { prepare, profile, ...scenario } 
   return player;
 }
 
+export async function openSignOutSheet(page) {
+  await openTab(page, '我的');
+  await getButton(page, '登出').click();
+}
+
+export async function signOut(page) {
+  await openSignOutSheet(page);
+  await getButton(getSheet(page), '登出').click();
+  await expect(getButton(page, '使用 Google 帳戶登入')).toBeVisible();
+}
+
 export function createEmail() {
   return `${createUniqueId()}@example.com`;
 }
@@ -111,6 +122,8 @@ export function setOffline(page, isOffline) {
 /** A cold start without a network. A phone has the app installed, so its files still load. */
 export async function restartOffline(page) {
   const appOrigin = new URL(page.url()).origin;
+  // Chromium treats a routed page as a public site, which may not call the local emulators unasked.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${appOrigin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );

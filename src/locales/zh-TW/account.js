@@ -16,6 +16,7 @@ export const signOut = {
   action: '登出',
   title: '要登出嗎？',
   message: '你會從附近玩家的雷達上消失，收藏和戰績都會保留。',
+  unsyncedEdits: '有 {{editCount}} 項收藏變更還沒同步，要等你再次用這支手機登入才會送出。',
   offlineMessage: '目前沒有網路，你最多 30 分鐘後才會從附近玩家的雷達上消失。',
 };
 

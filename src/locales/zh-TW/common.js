@@ -17,6 +17,10 @@ export const common = {
   crashMessage: '尬陀發生了預期外的錯誤，已儲存的資料都還在。',
   restart: '重新開始',
   generationFilter: '世代篩選',
+  discardTitle: '放棄這些變更？',
+  discardMessage: '還沒儲存的內容會消失。',
+  discardConfirm: '放棄變更',
+  keepEditing: '繼續編輯',
 };
 
 export const tabs = { Nearby: '附近', Collection: '收藏', Ranks: '排行', Me: '我的' };

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './collection';
 export * from './common';
 export * from './errors';
 export * from './nearby';

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useCreateProfile, useOwnPlayer } from '../../queries/useProfile';
 import { useSignOut } from '../../queries/useSignOut';
 import { colors } from '../../theme';
+import { AvatarField } from './AvatarField';
 import { NicknameField } from './NicknameField';
 
 function ProfileSetupForm() {
@@ -22,7 +23,7 @@ function ProfileSetupForm() {
   const createProfile = useCreateProfile();
   const { control, handleSubmit, setError } = useForm({
     resolver: yupResolver(profileSchema),
-    defaultValues: { nickname: '' },
+    defaultValues: { nickname: '', photo: null },
   });
   const county = useController({ control, name: 'county' });
 
@@ -46,6 +47,7 @@ function ProfileSetupForm() {
       <Text color={colors.foregroundSecondary} align="center">
         {t('profile.setupMessage')}
       </Text>
+      <AvatarField control={control} />
       <NicknameField control={control} />
       <Field label={t('profile.county')} note={t('profile.countyHint')}>
         <CountyGrid value={county.field.value} onChange={county.field.onChange} />

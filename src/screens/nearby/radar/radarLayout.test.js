@@ -1,5 +1,5 @@
 import { DISTANCE_BUCKETS } from '@gatuo/functions/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getMarkerSize, layOutRadarMarkers } from './radarLayout';
 

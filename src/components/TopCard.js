@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '../lib/joinDetails';
+import { colors, createTint, generationColors, layout, radius, spacing } from '../theme';
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { PendingTag } from './PendingTag';
+import { GenerationTag } from './Tag';
+import { Caption, Text } from './Text';
+import { TopImage } from './TopImage';
+
+/** A cell of a collection grid. `onTogglePin` adds the owner's pin button. */
+export const TopCard = memo(function TopCard({ top, onPress, onTogglePin }) {
+  const { t } = useTranslation();
+  const color = generationColors[top.generation];
+  const label = joinDetails(
+    top.name,
+    t(`generations.${top.generation}`),
+    top.isPending && t('collection.pending'),
+  );
+  return (
+    <View style={styles.cell}>
+      <Card label={label} onPress={() => onPress(top)} style={styles.card}>
+        <TopImage top={top} style={styles.image} />
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={1}>
+            {top.name}
+          </Text>
+          <View style={layout.row}>
+            <GenerationTag generation={top.generation} />
+            <Caption numberOfLines={1} style={layout.fill}>
+              {top.partsText.split('\n')[0]}
+            </Caption>
+          </View>
+        </View>
+        {top.isPending && <PendingTag style={styles.pendingTag} />}
+      </Card>
+      {onTogglePin && (
+        <IconButton
+          variant="outlined"
+          icon="pin"
+          iconSize={18}
+          color={top.pinned ? color : colors.foregroundSecondary}
+          label={t(top.pinned ? 'pins.unpinLabel' : 'pins.pinLabel', { name: top.name })}
+          onPress={() => onTogglePin(top)}
+          style={[
+            styles.pinButton,
+            top.pinned && { borderColor: color, backgroundColor: createTint(color) },
+          ]}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, padding: spacing.xs },
+  card: { padding: 0 },
+  image: {
+    aspectRatio: 1.25,
+    borderTopLeftRadius: radius.card - 1,
+    borderTopRightRadius: radius.card - 1,
+  },
+  texts: { gap: spacing.xs, padding: spacing.sm + 2 },
+  pendingTag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  pinButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

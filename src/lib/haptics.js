@@ -1,0 +1,9 @@
+import * as Haptics from 'expo-haptics';
+
+export function playTapHaptic() {
+  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+}
+
+export function playWarningHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+}

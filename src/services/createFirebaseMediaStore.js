@@ -1,0 +1,13 @@
+import { createMediaStore } from './mediaStore';
+
+/** Connects the media store to the signed-in user and to the functions at `functionsUrl`. */
+export function createFirebaseMediaStore({ firebase: { auth }, functionsUrl, photoFiles }) {
+  return createMediaStore({
+    baseUrl: `${functionsUrl}/media`,
+    getIdToken: async () => {
+      await auth.authStateReady();
+      return auth.currentUser?.getIdToken();
+    },
+    readBytes: photoFiles.readBytes,
+  });
+}

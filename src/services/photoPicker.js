@@ -1,0 +1,59 @@
+import { PHOTO_LONG_EDGE_PIXELS, Reason } from '@gatuo/functions/domain';
+import { randomUUID } from 'expo-crypto';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { AppError, ClientReason } from '../lib/errors';
+
+const JPEG_QUALITY = 0.85;
+// Decoding more than a 108-megapixel camera's output can exhaust a phone's memory.
+const MAX_SOURCE_PIXELS = 110_000_000;
+
+const SOURCES = {
+  camera: {
+    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+    launch: (options) => ImagePicker.launchCameraAsync(options),
+    deniedReason: ClientReason.CAMERA_DENIED,
+  },
+  library: {
+    requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+    launch: (options) => ImagePicker.launchImageLibraryAsync(options),
+    deniedReason: ClientReason.LIBRARY_DENIED,
+  },
+};
+
+async function resizeToJpeg(uri) {
+  // The picker can report the size before EXIF rotation, so the decoded image is measured instead.
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > PHOTO_LONG_EDGE_PIXELS) {
+    const longEdge = image.width >= image.height ? 'width' : 'height';
+    image = await context.resize({ [longEdge]: PHOTO_LONG_EDGE_PIXELS }).renderAsync();
+  }
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return result.uri;
+}
+
+function rejectAsInvalidImage(error) {
+  throw new AppError(Reason.INVALID_IMAGE, `The photo cannot be read: ${error.message}`);
+}
+
+/**
+ * Lets the player choose a photo from `sourceName`, 'camera' or 'library'. Returns a new media
+ * `key` and the `uri` of a resized JPEG in the cache directory, or null if they cancel.
+ */
+export async function pickPhoto(sourceName) {
+  const source = SOURCES[sourceName];
+  const permission = await source.requestPermission();
+  if (!permission.granted) {
+    throw new AppError(source.deniedReason, `The permission for ${sourceName} is denied`);
+  }
+
+  const selection = await source.launch({ mediaTypes: ['images'] }).catch(rejectAsInvalidImage);
+  if (selection.canceled) return null;
+  const [{ uri, width, height }] = selection.assets;
+  if (width * height > MAX_SOURCE_PIXELS) {
+    throw new AppError(Reason.IMAGE_TOO_MANY_PIXELS, `The photo has ${width}x${height} pixels`);
+  }
+  return { key: randomUUID(), uri: await resizeToJpeg(uri).catch(rejectAsInvalidImage) };
+}
