@@ -89,6 +89,8 @@ module.exports = defineConfig([
     },
   },
   { files: APP_FILES, rules: restrictImports(BARREL_IMPORTS, SERVER_IMPORTS, FIREBASE_IMPORTS) },
+  // Node runs src/api in the server tests and benchmarks, and needs the file extensions.
+  { files: ['src/api/**'], rules: { 'import/extensions': ['error', 'ignorePackages'] } },
   { files: ['src/services/**'], rules: restrictImports(BARREL_IMPORTS, SERVER_IMPORTS) },
   { files: ['src/api/**'], rules: restrictImports(BARREL_IMPORTS, SERVER_IMPORTS, REACT_IMPORTS) },
   {

@@ -7,6 +7,8 @@ import { EXPO_ENVIRONMENT } from './expoEnvironment.mjs';
 import { getChromiumPath } from './prerequisites.mjs';
 import { runCommand, runScript, ScriptError } from './processes.mjs';
 
+// Tests and benchmarks import some of the app's modules, whose package declares no module type.
+const NODE_WARNING_OPTION = '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON';
 const SERVER_TEST_PATHS = ['functions', 'tests/rules', 'tests/functions'];
 
 const [suiteList, ...runnerArguments] = process.argv.slice(2);
@@ -24,7 +26,13 @@ function runServerTests() {
   if (testFiles.length === 0) {
     throw new ScriptError(`No *.test.js file in ${paths.join(', ')}.`);
   }
-  return runCommand('node', ['--test', '--test-reporter=spec', ...options, ...testFiles]);
+  return runCommand('node', [
+    NODE_WARNING_OPTION,
+    '--test',
+    '--test-reporter=spec',
+    ...options,
+    ...testFiles,
+  ]);
 }
 
 async function runPlaywright(projectName, { auth, db }) {
@@ -46,11 +54,7 @@ const SUITES = {
   browser: (clients) => runPlaywright('e2e', clients),
   screenshots: (clients) => runPlaywright('screenshots', clients),
   benchmark: () =>
-    runCommand('node', [
-      '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
-      'benchmarks/run.js',
-      ...runnerArguments,
-    ]),
+    runCommand('node', [NODE_WARNING_OPTION, 'benchmarks/run.js', ...runnerArguments]),
 };
 
 runScript(async () => {

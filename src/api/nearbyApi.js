@@ -1,6 +1,6 @@
 import { getBearingDegrees } from '@gatuo/functions/domain';
 
-import { createCallable } from './request';
+import { createCallable } from './request.js';
 
 const requestNearbySearch = createCallable('searchNearby');
 

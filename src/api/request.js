@@ -1,7 +1,7 @@
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
-import { AppError, ClientReason } from '../lib/errors';
+import { AppError, ClientReason } from '../lib/errors.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

@@ -7,8 +7,8 @@ import {
 } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
-import { fetchDocument, watchDocument } from './firestore';
-import { awaitRequest, createCallable } from './request';
+import { fetchDocument, watchDocument } from './firestore.js';
+import { awaitRequest, createCallable } from './request.js';
 
 const requestSessionClaim = createCallable('claimSession');
 

@@ -1,21 +1,40 @@
-import { collection, doc, orderBy, query, runTransaction, where } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, runTransaction, where } from 'firebase/firestore';
 
-import { AppError, ClientReason } from '../lib/errors';
-import { fetchDocuments } from './firestore';
-import { awaitRequest, createCallable } from './request';
+import { AppError, ClientReason } from '../lib/errors.js';
+import { fetchDocuments, fetchPage } from './firestore.js';
+import { awaitRequest, createCallable } from './request.js';
+
+const TOPS_PAGE_SIZE = 24;
+
+export const PREVIEW_TOP_COUNT = 5;
 
 export const setPinnedTops = createCallable('setPinnedTops');
 
-function createTopsQuery(db, ownerId) {
-  return query(
-    collection(db, 'tops'),
-    where('ownerId', '==', ownerId),
-    orderBy('createdAt', 'desc'),
-  );
+function createTopsQuery(db, ownerId, ...constraints) {
+  return query(collection(db, 'tops'), where('ownerId', '==', ownerId), ...constraints);
 }
 
 export function fetchAllTops({ db }, ownerId) {
-  return fetchDocuments(createTopsQuery(db, ownerId));
+  return fetchDocuments(createTopsQuery(db, ownerId, orderBy('createdAt', 'desc')));
+}
+
+export function fetchTopsPage({ db }, ownerId, cursor) {
+  return fetchPage(createTopsQuery(db, ownerId), {
+    descendingFields: ['createdAt'],
+    pageSize: TOPS_PAGE_SIZE,
+    cursor,
+  });
+}
+
+/** Returns the pinned tops and the newest ones; a top can be in both lists. */
+export async function fetchCollectionPreview({ db }, ownerId) {
+  const [pinnedTops, newestTops] = await Promise.all([
+    fetchDocuments(createTopsQuery(db, ownerId, where('pinned', '==', true))),
+    fetchDocuments(
+      createTopsQuery(db, ownerId, orderBy('createdAt', 'desc'), limit(PREVIEW_TOP_COUNT)),
+    ),
+  ]);
+  return { pinnedTops, newestTops };
 }
 
 /** A transaction fails when offline, where a plain write would wait in the SDK's memory. */

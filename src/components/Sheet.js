@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideToast } from '../store/toastStore';
 import { colors, layout, radius, spacing } from '../theme';
 import { Text } from './Text';
 
@@ -44,6 +45,7 @@ export function Sheet({ title, message, onClose, children }) {
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
+    hideToast();
     modalRef.current.present();
     const backSubscription =
       Platform.OS === 'android'

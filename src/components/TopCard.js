@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../lib/joinDetails';
 import { colors, createTint, generationColors, layout, radius, spacing } from '../theme';
 import { Card } from './Card';
-import { IconButton } from './IconButton';
+import { Icon } from './Icon';
 import { PendingTag } from './PendingTag';
 import { GenerationTag } from './Tag';
 import { Caption, Text } from './Text';
 import { TopImage } from './TopImage';
+import { Touchable } from './Touchable';
 
 /** A cell of a collection grid. `onTogglePin` adds the owner's pin button. */
 export const TopCard = memo(function TopCard({ top, onPress, onTogglePin }) {
@@ -38,18 +39,20 @@ export const TopCard = memo(function TopCard({ top, onPress, onTogglePin }) {
         {top.isPending && <PendingTag style={styles.pendingTag} />}
       </Card>
       {onTogglePin && (
-        <IconButton
-          variant="outlined"
-          icon="pin"
-          iconSize={18}
-          color={top.pinned ? color : colors.foregroundSecondary}
+        <Touchable
           label={t(top.pinned ? 'pins.unpinLabel' : 'pins.pinLabel', { name: top.name })}
           onPress={() => onTogglePin(top)}
-          style={[
-            styles.pinButton,
-            top.pinned && { borderColor: color, backgroundColor: createTint(color) },
-          ]}
-        />
+          style={styles.pinButton}
+        >
+          <View
+            style={[
+              styles.pinDisc,
+              top.pinned && { borderColor: color, backgroundColor: createTint(color) },
+            ]}
+          >
+            <Icon name="pin" size={16} color={top.pinned ? color : colors.foregroundSecondary} />
+          </View>
+        </Touchable>
       )}
     </View>
   );
@@ -65,5 +68,14 @@ const styles = StyleSheet.create({
   },
   texts: { gap: spacing.xs, padding: spacing.sm + 2 },
   pendingTag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
-  pinButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  pinButton: { position: 'absolute', top: spacing.xs, right: spacing.xs, padding: 6 },
+  pinDisc: {
+    ...layout.center,
+    width: 32,
+    height: 32,
+    backgroundColor: colors.surface,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
 });

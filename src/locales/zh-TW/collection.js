@@ -4,7 +4,7 @@ export const collection = {
   emptySummary: '還沒有陀螺',
   add: '新增陀螺',
   emptyTitle: '新增你的第一顆陀螺',
-  emptyMessage: '拍張照、記下零件，再釘選三顆當你的出戰陣容。',
+  emptyMessage: '拍照、記下零件，再釘選三顆出戰。',
   allTops: '全部收藏',
   newestFirst: '最新加入',
   search: '搜尋名稱或零件',
@@ -69,7 +69,7 @@ export const refusedEdits = {
   notice: '{{editCount}} 項變更沒有同步',
   review: '查看',
   title: '沒有同步的變更',
-  message: '內容還留在這支手機上，你可以再試一次或捨棄。',
+  message: '內容還在手機上，可以重試或捨棄。',
   types: {
     CREATE: '新增「{{name}}」',
     UPDATE: '編輯「{{name}}」',
@@ -85,5 +85,5 @@ export const photo = {
   library: '從相簿選擇',
   remove: '移除照片',
   deniedTitles: { CAMERA_DENIED: '尬陀還不能使用相機', LIBRARY_DENIED: '尬陀還不能讀取相簿' },
-  deniedMessage: '請到系統設定開啟權限，回來後就能加入照片。',
+  deniedMessage: '到系統設定開啟權限，就能加入照片。',
 };

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   field: {
     ...layout.row,
     marginHorizontal: spacing.gutter,
-    marginBottom: spacing.xs,
+    marginVertical: spacing.xs,
     paddingLeft: spacing.md,
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   input: {
     ...typography.input,
     flex: 1,
+    minWidth: 0,
     fontFamily,
     minHeight: sizes.touchTarget,
     color: colors.foreground,
