@@ -1,3 +1,5 @@
+export * from './badges.js';
+export * from './battleScoring.js';
 export * from './counties.js';
 export * from './errors.js';
 export * from './fieldSchemas.js';
@@ -9,6 +11,7 @@ export * from './nearby.js';
 export * from './players.js';
 export * from './rateLimits.js';
 export * from './region.js';
+export * from './scoring.js';
 export * from './sessions.js';
 export * from './text.js';
 export * from './time.js';
