@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useConnectionStore } from '../store/connectionStore';
+import { useIsConnected } from '../hooks/useIsConnected';
 import { NoticeBar } from './NoticeBar';
 
 export function ConnectionBar() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const hasDroppedListener = useConnectionStore((state) => state.droppedListenerCount > 0);
-  if (isOnline && !hasDroppedListener) return null;
+  if (useIsConnected()) return null;
   return <NoticeBar icon="offline" message={t('common.reconnecting')} />;
 }

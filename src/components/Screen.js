@@ -4,11 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout } from '../theme';
 import { ConnectionBar } from './ConnectionBar';
 
-/** The frame of every screen: the top safe area, its `header`, and the reconnecting bar. */
-export function Screen({ header, children }) {
+/**
+ * The frame of every screen: the top safe area, its `header`, and the reconnecting bar.
+ * `hasBottomInset` is for a screen without a tab bar or `Footer`, which clear the home bar themselves.
+ */
+export function Screen({ header, hasBottomInset = false, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: hasBottomInset ? insets.bottom : 0 },
+      ]}
+    >
       {header}
       <ConnectionBar />
       <View style={layout.fill}>{children}</View>

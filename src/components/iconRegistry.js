@@ -10,8 +10,10 @@ import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import ChampionIcon from '@hugeicons/core-free-icons/ChampionIcon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import CrownIcon from '@hugeicons/core-free-icons/CrownIcon';
 import DashboardSquare01Icon from '@hugeicons/core-free-icons/DashboardSquare01Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
+import FireIcon from '@hugeicons/core-free-icons/FireIcon';
 import Gps01Icon from '@hugeicons/core-free-icons/Gps01Icon';
 import GpsOff01Icon from '@hugeicons/core-free-icons/GpsOff01Icon';
 import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
@@ -39,10 +41,12 @@ export const ICONS = {
   camera: Camera01Icon,
   clock: Clock01Icon,
   close: Cancel01Icon,
+  crown: CrownIcon,
   delete: Delete02Icon,
   device: SmartPhone01Icon,
   down: ArrowDown01Icon,
   edit: PencilEdit02Icon,
+  fire: FireIcon,
   forward: ArrowRight01Icon,
   gpsOff: GpsOff01Icon,
   grid: DashboardSquare01Icon,

@@ -7,3 +7,7 @@ export function playTapHaptic() {
 export function playWarningHaptic() {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
 }
+
+export function playSuccessHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}

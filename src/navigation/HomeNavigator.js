@@ -1,19 +1,38 @@
+import { useSession } from '../queries/SessionContext';
+import { useMatchInvalidation } from '../queries/useMatchInvalidation';
 import { useOwnTops } from '../queries/useOwnTops';
 import { OwnTopScreen } from '../screens/collection/OwnTopScreen';
+import { PlayerCollectionScreen } from '../screens/collection/PlayerCollectionScreen';
+import { PlayerTopScreen } from '../screens/collection/PlayerTopScreen';
 import { TopFormScreen } from '../screens/collection/TopFormScreen';
+import { BadgeCelebration } from '../screens/player/badges/BadgeCelebration';
+import { PlayerScreen } from '../screens/player/PlayerScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 
+/** Loads the collection and stats at start, so that they are cached before going offline. */
+function OwnDataLoader() {
+  useOwnTops();
+  useMatchInvalidation(useSession().playerId);
+  return null;
+}
+
 /** Every screen of a signed-in player who has a profile. */
 export function HomeNavigator() {
-  // Loaded at start, so that the collection is on the device before its tab is first opened offline.
-  useOwnTops();
-
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="Home" component={HomeTabs} />
-      <Stack.Screen name="OwnTop" component={OwnTopScreen} />
-      <Stack.Screen name="TopForm" component={TopFormScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="OwnTop" component={OwnTopScreen} />
+        <Stack.Screen name="TopForm" component={TopFormScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="PlayerCollection" component={PlayerCollectionScreen} />
+        <Stack.Screen name="PlayerTop" component={PlayerTopScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+      <OwnDataLoader />
+      <BadgeCelebration />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useOwnPlayer } from '../queries/useProfile';
+import { useOwnPlayer } from '../queries/usePlayer';
 import { useSessionGuard } from '../queries/useSessionGuard';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { markProfileCreated, useSessionStore } from '../store/sessionStore';

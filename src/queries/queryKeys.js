@@ -1,9 +1,20 @@
-/** Each account has its own query client, so "own" keys need no player id. */
+/** Each account has its own query client, so keys of "own" data need no player id. */
 export const queryKeys = {
   session: (sessionId) => ['session', sessionId],
   account: () => ['account'],
-  ownPlayer: () => ['ownPlayer'],
   locationAccess: () => ['locationAccess'],
   nearby: () => ['nearby'],
+
   ownTops: () => ['ownTops'],
+  playerTops: (playerId) => ['playerTops', playerId],
+  collectionPreview: (playerId) => ['collectionPreview', playerId],
+
+  player: (playerId) => ['player', playerId],
+  stats: (playerId) => ['stats', playerId],
+  badges: (playerId) => ['badges', playerId],
+  matches: () => ['matches'],
+  history: (playerId) => ['matches', 'history', playerId],
+  headToHead: (opponentId) => ['matches', 'headToHead', opponentId],
+  leaderboard: (board, rowLimit) => ['leaderboard', board, rowLimit],
+  rank: (board, stats) => ['rank', board, stats?.id, stats?.points, stats?.winRate],
 };

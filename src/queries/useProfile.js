@@ -1,23 +1,13 @@
 import { Reason } from '@gatuo/functions/domain';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { createPlayerProfile, setDiscoverable, watchAccount, watchPlayer } from '../api/playersApi';
+import { createPlayerProfile, setDiscoverable, watchAccount } from '../api/playersApi';
 import { PERSISTED_QUERY_OPTIONS } from './cachePersistence';
 import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
 import { useLiveQuery } from './useLiveQuery';
 import { useOnlineMutation } from './useOnlineMutation';
 import { usePhotoMutation } from './usePhotoMutation';
-
-/** `data` is null only when the server has confirmed that there is no profile. */
-export function useOwnPlayer() {
-  const { playerId } = useSession();
-  return useLiveQuery({
-    queryKey: queryKeys.ownPlayer(),
-    subscribe: (firebase, observer) => watchPlayer(firebase, playerId, observer),
-    ...PERSISTED_QUERY_OPTIONS,
-  });
-}
 
 export function useAccount() {
   const { playerId } = useSession();
@@ -33,7 +23,7 @@ export function useCreateProfile() {
   return usePhotoMutation(createPlayerProfile, {
     keyField: 'avatarKey',
     inlineReasons: [Reason.NICKNAME_TAKEN],
-    onSuccess: (player) => queryClient.setQueryData(queryKeys.ownPlayer(), player),
+    onSuccess: (player) => queryClient.setQueryData(queryKeys.player(player.id), player),
   });
 }
 

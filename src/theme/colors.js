@@ -22,6 +22,20 @@ export const generationColors = {
   X: '#2EE6FF',
 };
 
+export const medalColors = {
+  gold: colors.warning,
+  silver: generationColors.METAL,
+  bronze: '#F0965A',
+};
+
+export const badgeColors = {
+  FIRST_BATTLE: colors.accent,
+  TEN_WINS: colors.warning,
+  FIVE_WIN_STREAK: generationColors.BURST,
+  ALL_GENERATIONS: generationColors.OLD,
+  FIVE_VENUES_REVIEWED: colors.venue,
+};
+
 export const avatarColors = [...Object.values(generationColors), colors.venue, colors.accent];
 
 function parseChannels(hexColor) {

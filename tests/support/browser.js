@@ -35,7 +35,9 @@ export function getButton(scope, name) {
 }
 
 export function getText(scope, text) {
-  return scope.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+  return scope
+    .getByText(text, { exact: typeof text === 'string' })
+    .and(scope.locator(':visible:not([aria-hidden="true"] *)'));
 }
 
 export function getSheet(page, title) {
@@ -92,6 +94,7 @@ export async function signInAsNewPlayer(page, { prepare, profile, ...scenario } 
 
 export async function openSignOutSheet(page) {
   await openTab(page, '我的');
+  await getButton(page, '設定').click();
   await getButton(page, '登出').click();
 }
 

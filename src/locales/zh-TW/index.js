@@ -3,3 +3,4 @@ export * from './collection';
 export * from './common';
 export * from './errors';
 export * from './nearby';
+export * from './stats';

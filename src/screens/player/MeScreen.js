@@ -1,43 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useOwnPlayer } from '../../queries/useProfile';
-import { colors, layout } from '../../theme';
-import { SignOutSheet } from '../settings/SignOutSheet';
+import { TabHeader } from '../../components/TabHeader';
+import { useOwnPlayer } from '../../queries/usePlayer';
+import { PlayerPage } from './PlayerPage';
+import { SettingsButton } from './SettingsButton';
 
 export function MeScreen() {
   const { t } = useTranslation();
   const ownPlayer = useOwnPlayer();
-  const signOutSheet = useDisclosure();
-  const player = ownPlayer.data;
 
+  if (ownPlayer.data) {
+    return (
+      <Screen>
+        <PlayerPage player={ownPlayer.data} headerAction={<SettingsButton />} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <TabHeader title={t('tabs.Me')}>
+      <SettingsButton />
+    </TabHeader>
+  );
   return (
-    <Screen>
-      <View style={layout.content}>
-        {player ? (
-          <ListRow
-            leading={<Avatar player={player} size={60} color={colors.accent} hasGlow />}
-            title={player.nickname}
-            subtitle={t(`counties.${player.county}`)}
-          />
-        ) : (
-          <QueryState isInline query={ownPlayer} skeleton={<ListSkeleton rowCount={1} />} />
-        )}
-        <Button
-          variant="secondary"
-          icon="signOut"
-          label={t('signOut.action')}
-          onPress={signOutSheet.open}
-        />
-      </View>
-      {signOutSheet.isOpen && <SignOutSheet onClose={signOutSheet.close} />}
+    <Screen header={header}>
+      <QueryState query={ownPlayer} skeleton={<ListSkeleton heroHeight={260} />} />
     </Screen>
   );
 }

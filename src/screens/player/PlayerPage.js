@@ -1,0 +1,102 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { InsetDivider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { NextPageState } from '../../components/NextPageState';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { QueryState } from '../../components/QueryState';
+import { Section } from '../../components/Section';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useMatchInvalidation } from '../../queries/useMatchInvalidation';
+import { useBadges, useHistory, useIsOwnPlayer, usePlayerStats } from '../../queries/usePlayer';
+import { layout, spacing } from '../../theme';
+import { BadgeSection } from './badges/BadgeSection';
+import { CollectionPreview, OwnCollectionPreview } from './CollectionPreview';
+import { HeadToHeadCard } from './HeadToHeadCard';
+import { HistoryRow } from './HistoryRow';
+import { ProfileHeader } from './ProfileHeader';
+import { GenerationStats } from './stats/GenerationStats';
+
+function Overview({ player, headerAction, children }) {
+  const { t } = useTranslation();
+  const isOwn = useIsOwnPlayer(player.id);
+  const stats = usePlayerStats(player.id);
+  const earnedBadges = useBadges(player.id).data;
+  const statsList = stats.data;
+
+  return (
+    <View style={styles.overview}>
+      <ProfileHeader player={player} statsList={statsList} isOwn={isOwn} action={headerAction} />
+      {children}
+      {!isOwn && <HeadToHeadCard opponent={player} />}
+      {statsList ? (
+        <GenerationStats player={player} statsList={statsList} isOwn={isOwn} />
+      ) : (
+        <QueryState
+          isInline
+          query={stats}
+          skeleton={<ListSkeleton heroHeight={260} rowCount={2} />}
+        />
+      )}
+      {statsList && earnedBadges && (
+        <BadgeSection player={player} statsList={statsList} earnedBadges={earnedBadges} />
+      )}
+      {isOwn ? <OwnCollectionPreview /> : <CollectionPreview player={player} />}
+      <Section title={t('history.title')} style={layout.gutter} />
+    </View>
+  );
+}
+
+/** The page of any player, with `children` under the profile header. */
+export function PlayerPage({ player, headerAction, children }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const history = useHistory(player.id);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  useMatchInvalidation(player.id);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={history.data}
+      keyExtractor={(match) => match.id}
+      renderItem={({ item }) => <HistoryRow match={item} />}
+      ItemSeparatorComponent={InsetDivider}
+      onEndReached={history.loadMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <PullToRefresh onRefresh={() => queryClient.refetchQueries({ type: 'active' })} />
+      }
+      ListHeaderComponent={
+        <Overview player={player} headerAction={headerAction}>
+          {children}
+        </Overview>
+      }
+      ListEmptyComponent={
+        history.data ? (
+          <EmptyState
+            isInline
+            icon="battle"
+            title={t('history.empty')}
+            message={t('history.emptyMessage')}
+          />
+        ) : (
+          <QueryState isInline query={history} skeleton={<ListSkeleton rowCount={3} />} />
+        )
+      }
+      ListFooterComponent={<NextPageState nextPage={history.nextPage} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  overview: { gap: spacing.sm },
+});

@@ -1,0 +1,128 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { NextPageState } from '../../components/NextPageState';
+import { QueryState } from '../../components/QueryState';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useSession } from '../../queries/SessionContext';
+import { useLeaderboard } from '../../queries/useLeaderboard';
+import { applyOpacity, colors, medalColors, spacing } from '../../theme';
+import { OwnRankRow } from './OwnRankRow';
+import { Podium } from './Podium';
+import { RankRow } from './RankRow';
+import { createRankItems } from './rankRows';
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 70, minimumViewTime: 0 };
+const OWN_ROW_CLEARANCE = 96;
+
+function EmptyLeaderboard({ board }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const area = t(board.county ? `counties.${board.county}` : 'ranks.national');
+  return (
+    <EmptyState
+      icon="crown"
+      color={medalColors.gold}
+      title={t('ranks.emptyTitle')}
+      message={t('ranks.emptyMessage', { area, generation: t(`generations.${board.generation}`) })}
+    >
+      <Button
+        icon="radar"
+        label={t('stats.findBattle')}
+        onPress={() => navigation.navigate('Nearby')}
+      />
+    </EmptyState>
+  );
+}
+
+/** `isOwnBoard` says that the signed-in player competes on `board`. */
+export function Leaderboard({ board, isOwnBoard }) {
+  const navigation = useNavigation();
+  const { playerId } = useSession();
+  const leaderboard = useLeaderboard(board, { isPersisted: isOwnBoard });
+  const rows = leaderboard.data;
+  const items = useMemo(() => createRankItems(rows ?? []), [rows]);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  // Indexes rather than rows, because live updates move rows without a scroll.
+  const [visibleIndexes, setVisibleIndexes] = useState([0]);
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }) => setVisibleIndexes(viewableItems.map(({ index }) => index)),
+    [],
+  );
+  const isOwnRowVisible = visibleIndexes.some((itemIndex) =>
+    items[itemIndex]?.rows.some((row) => row.playerId === playerId),
+  );
+
+  const openPlayer = useCallback(
+    (row) => navigation.navigate('Player', { playerId: row.playerId }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    ({ item: { rank, rows: itemRows } }) =>
+      rank ? (
+        <RankRow
+          row={itemRows[0]}
+          rank={rank}
+          isOwn={itemRows[0].playerId === playerId}
+          onPress={openPlayer}
+        />
+      ) : (
+        <Podium rows={itemRows} ownPlayerId={playerId} onPress={openPlayer} />
+      ),
+    [openPlayer, playerId],
+  );
+
+  if (!rows)
+    return (
+      <QueryState query={leaderboard} skeleton={<ListSkeleton heroHeight={210} rowCount={6} />} />
+    );
+  if (rows.length === 0) return <EmptyLeaderboard board={board} />;
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => (item.rank ? 'row' : 'podium')}
+        renderItem={renderItem}
+        // The default would follow a row that moves, and scroll a new leader out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        onEndReached={leaderboard.loadMore}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={<NextPageState nextPage={leaderboard.nextPage} />}
+      />
+      {isOwnBoard && !isOwnRowVisible && (
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          locations={[0, 0.4]}
+          style={styles.ownRow}
+        >
+          <OwnRankRow board={board} rows={rows} playerId={playerId} onPress={openPlayer} />
+        </LinearGradient>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: OWN_ROW_CLEARANCE },
+  ownRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});
