@@ -87,6 +87,18 @@ service cloud.firestore {
       allow delete: if isActive() && (resource == null || isSignedInAs(resource.data.ownerId));
     }
 
+    match /genStats/{statsId} {
+      allow read: if isActive();
+    }
+
+    match /matchRecords/{recordId} {
+      allow read: if isActive();
+    }
+
+    match /badges/{badgeId} {
+      allow read: if isActive();
+    }
+
     match /venues/{venueId} {
       allow read: if isActive();
     }

@@ -9,6 +9,7 @@ import * as nearby from './nearby/index.js';
 import * as players from './players/index.js';
 import { SCHEDULED_JOBS } from './scheduledJobs.js';
 import * as sessions from './sessions/index.js';
+import * as stats from './stats/index.js';
 import * as tops from './tops/index.js';
 
 initializeApp();
@@ -38,6 +39,11 @@ export const searchNearby = createCallable(nearby.searchNearby, domain.searchNea
 
 export const setPinnedTops = createCallable(tops.setPinnedTops, domain.setPinnedTopsSchema);
 export const handleTopWrite = createWriteTrigger('tops', tops.handleTopWrite);
+
+export const markBadgeCelebrated = createCallable(
+  stats.markBadgeCelebrated,
+  domain.markBadgeCelebratedSchema,
+);
 
 export const media = createMediaEndpoint();
 

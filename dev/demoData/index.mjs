@@ -1,4 +1,5 @@
 import { refreshBattles, seedBattles } from './battles.mjs';
+import { seedHistory } from './history.mjs';
 import { refreshPlayerLocations, seedPlayerLocations } from './playerLocations.mjs';
 import { seedPlayers } from './players.mjs';
 import { seedTestLogins } from './testLogins.mjs';
@@ -9,6 +10,8 @@ import { seedVenues } from './venues.mjs';
 export async function seedDemoData({ db, auth, nowMs }) {
   await seedTestLogins({ auth });
   await seedPlayers({ db, nowMs });
+  // Before the tops, whose triggers would contend with scoring for the players' documents.
+  await seedHistory({ db, nowMs });
   await seedTops({ db, nowMs });
   await seedPlayerLocations({ db, nowMs });
   await seedVenues({ db, nowMs });

@@ -46,7 +46,7 @@ export const TOPS_BY_GENERATION = Object.fromEntries(
   ]),
 );
 
-/** The main test login's collection, newest first. The first three are pinned. */
+/** The main test login's collection: the three pinned tops, then the others, newest first. */
 export const FEATURED_TOP_NAMES = [
   '蒼藍疾風',
   '烈焰獅王',

@@ -37,9 +37,10 @@ function getPhotoCount({ id }, playerIndex) {
 async function seedCollection({ db, nowMs }, player, playerIndex) {
   const playerId = player.id;
   const pinCount = MAX_PINNED_TOPS - (playerIndex % MAX_PINNED_TOPS);
+  const tops = selectTops(player, playerIndex);
   const batch = db.batch();
 
-  for (const [topIndex, { fields, photo }] of selectTops(player, playerIndex).entries()) {
+  for (const [topIndex, { fields, photo }] of tops.entries()) {
     const hasPhoto = topIndex < getPhotoCount(player, playerIndex);
     const photoKey = hasPhoto ? createDeterministicUuid(`photo:${playerId}:${topIndex}`) : null;
     if (hasPhoto) {
@@ -49,13 +50,15 @@ async function seedCollection({ db, nowMs }, player, playerIndex) {
       );
     }
     const pinned = topIndex < pinCount;
+    // The pinned tops are the oldest, so that the grid does not begin by repeating them.
+    const ageIndex = pinned ? tops.length + topIndex - pinCount : topIndex - pinCount;
     batch.set(db.doc(`tops/${createDeterministicUuid(`top:${playerId}:${topIndex}`)}`), {
       ownerId: playerId,
       ...fields,
       photoKey,
       pinned,
       pinIndex: pinned ? topIndex : null,
-      createdAt: nowMs - (topIndex + 1) * 4 * DAY_MS,
+      createdAt: nowMs - (ageIndex + 1) * 4 * DAY_MS,
     });
   }
   await batch.commit();

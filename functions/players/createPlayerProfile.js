@@ -40,6 +40,8 @@ export async function createPlayerProfile(
       countyChangedAt: null,
       generations: [],
       topCount: 0,
+      topCounts: {},
+      reviewedVenueCount: 0,
       createdAt: nowMs,
     };
     transaction.create(playerRef, player);

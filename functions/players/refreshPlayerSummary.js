@@ -1,5 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-import { GENERATIONS, rankGenerations } from '../domain/index.js';
+import { GENERATIONS } from '../domain/index.js';
+import { readPlayerProgress } from '../stats/readPlayerProgress.js';
+import { writePlayerSummary } from './writePlayerSummary.js';
 
 async function countTopsByGeneration({ db, transaction }, playerId) {
   const ownedTops = db.collection('tops').where('ownerId', '==', playerId);
@@ -12,22 +13,12 @@ async function countTopsByGeneration({ db, transaction }, playerId) {
   return Object.fromEntries(entries);
 }
 
-/** Recomputes the player's `generations` and `topCount`, and the copy that the radar shows. */
+/** Recounts the player's tops. The counts are stored so that scoring needs no query for them. */
 export async function refreshPlayerSummary({ db }, playerId) {
   await db.runTransaction(async (transaction) => {
-    const [player, location] = await transaction.getAll(
-      db.doc(`players/${playerId}`),
-      db.doc(`playerLocations/${playerId}`),
-    );
-    if (!player.exists) return;
-
-    const topCounts = await countTopsByGeneration({ db, transaction }, playerId);
-    const topCount = Object.values(topCounts).reduce((total, count) => total + count);
-    const generations = rankGenerations({ topCounts });
-
-    const hasSameGenerations = isDeepStrictEqual(generations, player.get('generations'));
-    if (hasSameGenerations && topCount === player.get('topCount')) return;
-    transaction.update(player.ref, { generations, topCount });
-    if (location.exists) transaction.update(location.ref, { generations });
+    const context = { db, transaction };
+    const progress = await readPlayerProgress(context, playerId);
+    if (!progress) return;
+    writePlayerSummary(context, progress, await countTopsByGeneration(context, playerId));
   });
 }

@@ -28,6 +28,8 @@ test('createPlayerProfile stores the trimmed nickname and no undeclared field', 
     countyChangedAt: null,
     generations: [],
     topCount: 0,
+    topCounts: {},
+    reviewedVenueCount: 0,
     createdAt: player.createdAt,
   };
   assert.deepEqual(player, { id, ...expectedFields });

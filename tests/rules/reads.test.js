@@ -3,6 +3,8 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
 import { createRulesEnvironment } from '../support/rulesEnvironment.js';
 
+const LISTABLE_COLLECTIONS = ['players', 'tops', 'venues', 'genStats', 'matchRecords', 'badges'];
+
 const { createAccount, seedDocument, signedOut, cleanUp } = await createRulesEnvironment();
 const owner = await createAccount();
 const other = await createAccount();
@@ -12,7 +14,7 @@ const getDocument = (client, path) => getDoc(doc(client, path));
 const listDocuments = (client, name, ...filters) =>
   getDocs(query(collection(client, name), ...filters));
 
-for (const name of ['players', 'tops', 'venues', 'battles']) {
+for (const name of [...LISTABLE_COLLECTIONS, 'battles']) {
   describe(`${name}: get`, () => {
     const path = `${name}/${owner.id}`;
 
@@ -30,7 +32,7 @@ for (const name of ['players', 'tops', 'venues', 'battles']) {
   });
 }
 
-for (const name of ['players', 'tops', 'venues']) {
+for (const name of LISTABLE_COLLECTIONS) {
   describe(`${name}: list`, () => {
     test('allows an active player', () => assertSucceeds(listDocuments(owner.active, name)));
     test('denies a revoked session', () => assertFails(listDocuments(owner.revoked, name)));

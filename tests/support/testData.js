@@ -86,3 +86,28 @@ export function buildBattle(venue, overrides) {
     ...overrides,
   };
 }
+
+/** A `genStats` document. `id` and `winRate` follow the overridden fields. */
+export function buildGenStats(overrides) {
+  const stats = {
+    playerId: createUniqueId(),
+    generation: 'X',
+    points: 20,
+    wins: 1,
+    losses: 0,
+    streak: 1,
+    bestStreak: 1,
+    recentResults: [true],
+    pointsTrend: [0, 20],
+    nickname: createUniqueId(),
+    avatarKey: null,
+    county: 'LIE',
+    playerCreatedAt: Date.now(),
+    ...overrides,
+  };
+  return {
+    id: `${stats.playerId}_${stats.generation}`,
+    winRate: stats.wins / (stats.wins + stats.losses),
+    ...stats,
+  };
+}

@@ -1,0 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getMatchCounts, rankGenerations } from '../domain/index.js';
+
+/**
+ * Writes the player's `generations` and top counts if they changed, and the copy that the radar
+ * shows. `progress` is the result of `readPlayerProgress` with this transaction's changes applied.
+ */
+export function writePlayerSummary({ db, transaction }, progress, topCounts = {}) {
+  const { playerId, player, hasLocation, statsList } = progress;
+  const generations = rankGenerations({ matchCounts: getMatchCounts(statsList), topCounts });
+  const topCount = Object.values(topCounts).reduce((total, count) => total + count, 0);
+  const summary = { generations, topCount, topCounts };
+
+  if (isDeepStrictEqual({ ...player, ...summary }, player)) return;
+  transaction.update(db.doc(`players/${playerId}`), summary);
+  if (hasLocation) transaction.update(db.doc(`playerLocations/${playerId}`), { generations });
+}

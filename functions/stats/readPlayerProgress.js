@@ -1,0 +1,28 @@
+import { BADGE_CODES, GENERATIONS } from '../domain/index.js';
+import { getBadgeRef, getStatsRef } from './statsDocuments.js';
+
+/**
+ * Returns `{ playerId, player, hasLocation, statsList, badgeCodes }`, or null when the profile does
+ * not exist.
+ */
+export async function readPlayerProgress({ db, transaction }, playerId) {
+  const [player, location, ...snapshots] = await transaction.getAll(
+    db.doc(`players/${playerId}`),
+    db.doc(`playerLocations/${playerId}`),
+    ...GENERATIONS.map((generation) => getStatsRef(db, playerId, generation)),
+    ...BADGE_CODES.map((code) => getBadgeRef(db, playerId, code)),
+  );
+  if (!player.exists) return null;
+
+  const getDocuments = (collectionName) =>
+    snapshots
+      .filter(({ exists, ref }) => exists && ref.parent.id === collectionName)
+      .map((snapshot) => snapshot.data());
+  return {
+    playerId,
+    player: player.data(),
+    hasLocation: location.exists,
+    statsList: getDocuments('genStats'),
+    badgeCodes: getDocuments('badges').map(({ code }) => code),
+  };
+}
