@@ -35,7 +35,7 @@ test('the page opens on the most played generation with its figures', async ({ p
   await expect(getControl(page, 'img', '40')).toBeVisible();
   await expect(getText(page, '66.7%')).toBeVisible();
   await expect(getControl(page, 'group', '目前連勝 2')).toBeVisible();
-  await expect(getText(page, /連江縣第 \d+ 名・全國第 \d+ 名/)).toBeVisible();
+  await expect(getText(page, /^(連江縣|全國)第 \d+ 名$/)).toHaveCount(2);
 });
 
 test('a generation that was never played invites a first match', async ({ page }) => {

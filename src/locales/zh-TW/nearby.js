@@ -23,7 +23,7 @@ export const nearby = {
   emptyAreaTitle: '這一帶還沒有人開場',
   emptyAreaMessage: '把你常去的地方加成場地，當第一個開戰的人。',
   noPlayers: '最近 30 分鐘沒有玩家出現',
-  noPlayersOfGeneration: '附近暫時沒有{{generation}}玩家',
+  noPlayersOfGeneration: '附近暫時沒有「{{generation}}」玩家',
   noPlayersHint: '雷達每分鐘會自動重新掃描。',
   showAllGenerations: '看全部世代',
   cachedResult: '這是{{searchTime}} 的結果',

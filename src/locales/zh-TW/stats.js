@@ -33,8 +33,8 @@ export const stats = {
   trendRange: '近 {{matchCount}} 場',
   trendLabel: '積分走勢，從 {{firstPoints}} 分到 {{lastPoints}} 分',
   nextWin: '下一場獲勝',
-  unplayedTitle: '還沒打過{{generation}}',
-  unplayedOwnMessage: '贏下第一場就有 {{points}} 分，馬上登上排行。',
+  unplayedTitle: '還沒打過「{{generation}}」',
+  unplayedOwnMessage: '贏第一場就有 {{points}} 分，馬上上榜。',
   unplayedOtherMessage: '約一場，當這個世代的第一個對手。',
   findBattle: '去附近找對戰',
 };
@@ -82,9 +82,9 @@ export const ranks = {
   rowLabel: '第 {{rank}} 名，{{nickname}}，{{points}} 分，勝率 {{winRate}}',
   gap: '再 {{points}} 分追上第 {{rank}} 名',
   vacant: '虛位以待',
-  unranked: '打一場{{generation}}就能上榜',
+  unranked: '打一場「{{generation}}」就能上榜',
   emptyTitle: '冠軍的位置還空著',
-  emptyMessage: '{{area}}還沒有人打過{{generation}}。',
+  emptyMessage: '{{area}}還沒有人打過「{{generation}}」。',
 };
 
 export const settings = {

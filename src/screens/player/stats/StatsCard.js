@@ -6,9 +6,8 @@ import { Divider } from '../../../components/Divider';
 import { RollingNumber } from '../../../components/RollingNumber';
 import { Caption, Text } from '../../../components/Text';
 import { formatNumber } from '../../../lib/formatStats';
-import { joinDetails } from '../../../lib/joinDetails';
 import { useRank } from '../../../queries/useLeaderboard';
-import { colors, generationColors, layout, spacing } from '../../../theme';
+import { colors, generationColors, layout, spacing, typography } from '../../../theme';
 import { ResultMark } from '../ResultMark';
 import { WinRateRing } from './WinRateRing';
 
@@ -28,12 +27,16 @@ function Ranks({ stats }) {
   const countyRank = useRank(stats, stats.county);
   const nationalRank = useRank(stats, null);
   const formatRank = (area, rank) => rank && t('stats.rank', { area, rank: formatNumber(rank) });
-  const ranks = joinDetails(
-    formatRank(t(`counties.${stats.county}`), countyRank),
-    formatRank(t('ranks.national'), nationalRank),
+  return (
+    <View style={styles.ranks}>
+      <Caption color={colors.foregroundSecondary}>
+        {formatRank(t(`counties.${stats.county}`), countyRank)}
+      </Caption>
+      <Caption color={colors.foregroundSecondary}>
+        {formatRank(t('ranks.national'), nationalRank)}
+      </Caption>
+    </View>
   );
-  // The space keeps the line's height while the ranks load.
-  return <Caption color={colors.foregroundSecondary}>{ranks || '\u00A0'}</Caption>;
 }
 
 export function StatsCard({ stats }) {
@@ -76,6 +79,13 @@ export function StatsCard({ stats }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
+  // The minimum height keeps the card still while the ranks load.
+  ranks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    minHeight: typography.caption.lineHeight,
+  },
   figure: { flex: 1, alignItems: 'center' },
   recent: { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between' },
   results: { flexDirection: 'row', gap: spacing.xs },
