@@ -1,6 +1,7 @@
 // Usage: runSuites.mjs <suite>[,<suite>...] [arguments for the suite's runner]
 import { globSync } from 'tinyglobby';
 
+import { clearIsolatedProjectIds } from '../../tests/support/isolatedProjects.js';
 import { refreshDemoData, seedDemoData } from '../demoData/index.mjs';
 import { connectToEmulators, LOOPBACK_HOST, startEmulators } from './emulators.mjs';
 import { EXPO_ENVIRONMENT } from './expoEnvironment.mjs';
@@ -14,11 +15,11 @@ const SERVER_TEST_PATHS = ['functions', 'tests/rules', 'tests/functions'];
 const [suiteList, ...runnerArguments] = process.argv.slice(2);
 const shouldReuseEmulators = process.env.GATUO_REUSE_EMULATORS === '1';
 
-function runServerTests() {
+function runNodeTests(defaultPaths) {
   const options = runnerArguments.filter((argument) => argument.startsWith('-'));
   const paths = runnerArguments.filter((argument) => !argument.startsWith('-'));
   // Node 20 takes no globs and Node 22 no directories, so both get a list of files.
-  const testFiles = (paths.length > 0 ? paths : SERVER_TEST_PATHS).flatMap((path) =>
+  const testFiles = (paths.length > 0 ? paths : defaultPaths).flatMap((path) =>
     path.endsWith('.js')
       ? path
       : globSync('**/*.test.js', { cwd: path, absolute: true, ignore: '**/node_modules' }),
@@ -50,7 +51,8 @@ async function runPlaywright(projectName, { auth, db }) {
 
 const SUITES = {
   screenBenchmark: (clients) => runPlaywright('benchmark', clients),
-  server: runServerTests,
+  server: () => runNodeTests(SERVER_TEST_PATHS),
+  indexes: () => runNodeTests(['tests/indexes']),
   browser: (clients) => runPlaywright('e2e', clients),
   screenshots: (clients) => runPlaywright('screenshots', clients),
   benchmark: () =>
@@ -60,6 +62,7 @@ const SUITES = {
 runScript(async () => {
   if (!shouldReuseEmulators) {
     await startEmulators();
+    clearIsolatedProjectIds();
   }
   const clients = connectToEmulators();
   for (const suiteName of suiteList.split(',')) {

@@ -49,7 +49,11 @@ test('the generation with most tops comes first, also in the stored position', a
   await writeDocuments(isolatedDb, 'tops', tops);
   await deliverEvent(undefined, tops[0]);
   const generations = ['WOOD', 'X'];
-  assert.deepEqual(await readDocument(isolatedDb, `players/${id}`), { generations, topCount: 3 });
+  assert.deepEqual(await readDocument(isolatedDb, `players/${id}`), {
+    generations,
+    topCount: 3,
+    topCounts: { WOOD: 2, OLD: 0, METAL: 0, BURST: 0, X: 1 },
+  });
   assert.deepEqual(await readDocument(isolatedDb, `playerLocations/${id}`), { generations });
 });
 

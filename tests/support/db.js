@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { PROJECT_ID } from './emulators.js';
-import { createUniqueId } from './testData.js';
+import { createIsolatedProjectId } from './isolatedProjects.js';
 
 function createDb(projectId) {
   return getFirestore(initializeApp({ projectId }, `admin-${projectId}`));
@@ -12,7 +12,7 @@ export const db = createDb(PROJECT_ID);
 
 /** An empty project, for scheduled jobs and whole-collection queries. */
 export function createIsolatedDb() {
-  return createDb(`demo-${createUniqueId()}`);
+  return createDb(createIsolatedProjectId());
 }
 
 /** Writes `{ id, ...fields }` objects to `collectionName`. */

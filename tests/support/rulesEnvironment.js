@@ -2,15 +2,16 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import './emulators.js';
+import { createIsolatedProjectId } from './isolatedProjects.js';
 import { createUniqueId } from './testData.js';
 
 // The SDK logs every expected denial.
 setLogLevel('silent');
 
-/** Loads firestore.rules into an empty project of its own. */
-export async function createRulesEnvironment() {
+/** Loads firestore.rules into the project `projectId`, by default an empty one. */
+export async function createRulesEnvironment(projectId = createIsolatedProjectId()) {
   const environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${createUniqueId()}`,
+    projectId,
     firestore: { rules: readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8') },
   });
 
@@ -38,4 +39,10 @@ export async function createRulesEnvironment() {
     signedOut: environment.unauthenticatedContext().firestore(),
     cleanUp: () => environment.cleanup(),
   };
+}
+
+/** Returns `{ db, cleanUp }`: an active player's client in the project of `isolatedDb`. */
+export async function createIsolatedClient(isolatedDb) {
+  const { createAccount, cleanUp } = await createRulesEnvironment(isolatedDb.projectId);
+  return { db: (await createAccount()).active, cleanUp };
 }

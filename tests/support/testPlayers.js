@@ -25,7 +25,7 @@ export function createTestClient() {
   connectFirestoreEmulator(firestore, FIRESTORE_URL.hostname, Number(FIRESTORE_URL.port));
   connectFunctionsEmulator(functions, FUNCTIONS_URL.hostname, Number(FUNCTIONS_URL.port));
   const call = async (name, input) => (await httpsCallable(functions, name)(input)).data;
-  return { auth, firestore, call };
+  return { auth, firestore, db: firestore, functions, call };
 }
 
 /** A client signed in with Google that has not claimed a session. */
