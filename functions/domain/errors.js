@@ -14,6 +14,10 @@ export const Reason = Object.freeze({
   PHOTO_TOO_LARGE: 'PHOTO_TOO_LARGE',
   INVALID_IMAGE: 'INVALID_IMAGE',
   IMAGE_TOO_MANY_PIXELS: 'IMAGE_TOO_MANY_PIXELS',
+  VENUE_NOT_FOUND: 'VENUE_NOT_FOUND',
+  VENUE_HIDDEN: 'VENUE_HIDDEN',
+  VENUE_TOO_FAR: 'VENUE_TOO_FAR',
+  VENUE_PHOTO_LIMIT_REACHED: 'VENUE_PHOTO_LIMIT_REACHED',
 });
 
 /** An expected refusal. `details` is sent to the caller beside `reason`. */

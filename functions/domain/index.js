@@ -16,3 +16,5 @@ export * from './sessions.js';
 export * from './text.js';
 export * from './time.js';
 export * from './tops.js';
+export * from './venuePhotos.js';
+export * from './venues.js';

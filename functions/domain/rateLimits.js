@@ -8,6 +8,7 @@ export const RATE_LIMITS = Object.freeze({
     { maxCalls: 300, windowMs: HOUR_MS },
   ],
   uploadMedia: [{ maxCalls: 200, windowMs: DAY_MS }],
+  createVenue: [{ maxCalls: 10, windowMs: DAY_MS }],
 });
 
 /**
