@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. playerLocations, nicknames, rateLimits, media and
-// mediaFiles have no rule because only the server uses them.
+// Whatever is not allowed here is denied. playerLocations, nicknames, rateLimits, venueCreators,
+// media and mediaFiles have no rule because only the server uses them.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedInAs(playerId) {
@@ -101,6 +101,15 @@ service cloud.firestore {
 
     match /venues/{venueId} {
       allow read: if isActive();
+    }
+
+    // Photos and reviews have no `get`, whose outcome could tell whether another player's exists.
+    match /venuePhotos/{photoKey} {
+      allow list: if isActive() && isSignedInAs(resource.data.uploaderId);
+    }
+
+    match /venueReviews/{reviewId} {
+      allow list: if isActive() && isSignedInAs(resource.data.playerId);
     }
 
     // Listing another player's battles would reveal where they are going to be.

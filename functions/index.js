@@ -11,6 +11,7 @@ import { SCHEDULED_JOBS } from './scheduledJobs.js';
 import * as sessions from './sessions/index.js';
 import * as stats from './stats/index.js';
 import * as tops from './tops/index.js';
+import * as venues from './venues/index.js';
 
 initializeApp();
 
@@ -45,9 +46,19 @@ export const markBadgeCelebrated = createCallable(
   domain.markBadgeCelebratedSchema,
 );
 
+export const createVenue = createCallable(venues.createVenue, domain.createVenueSchema);
+export const reviewVenue = createCallable(venues.reviewVenue, domain.reviewVenueSchema);
+export const addVenuePhoto = createCallable(venues.addVenuePhoto, domain.addVenuePhotoSchema);
+export const removeVenuePhoto = createCallable(
+  venues.removeVenuePhoto,
+  domain.removeVenuePhotoSchema,
+);
+
 export const media = createMediaEndpoint();
 
 export const deleteUnreferencedMedia = createScheduledFunction(
   SCHEDULED_JOBS.deleteUnreferencedMedia,
 );
 export const deleteStalePositions = createScheduledFunction(SCHEDULED_JOBS.deleteStalePositions);
+export const hideVenues = createScheduledFunction(SCHEDULED_JOBS.hideVenues);
+export const moderateVenuePhotos = createScheduledFunction(SCHEDULED_JOBS.moderateVenuePhotos);

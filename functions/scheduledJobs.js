@@ -1,8 +1,12 @@
 import { deleteUnreferencedMedia } from './media/deleteUnreferencedMedia.js';
+import { hideVenues } from './moderation/hideVenues.js';
+import { moderateVenuePhotos } from './moderation/moderateVenuePhotos.js';
 import { deleteStalePositions } from './nearby/deleteStalePositions.js';
 
 /** Each `run` is a plain function of `{ db, nowMs }`. */
 export const SCHEDULED_JOBS = {
   deleteStalePositions: { schedule: 'every 10 minutes', run: deleteStalePositions },
   deleteUnreferencedMedia: { schedule: 'every 60 minutes', run: deleteUnreferencedMedia },
+  hideVenues: { schedule: 'every 60 minutes', run: hideVenues },
+  moderateVenuePhotos: { schedule: 'every 1 minutes', run: moderateVenuePhotos },
 };

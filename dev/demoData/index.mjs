@@ -4,17 +4,24 @@ import { refreshPlayerLocations, seedPlayerLocations } from './playerLocations.m
 import { seedPlayers } from './players.mjs';
 import { seedTestLogins } from './testLogins.mjs';
 import { seedTops } from './tops.mjs';
+import { seedVenuePhotos } from './venuePhotos.mjs';
+import { seedVenueReviews } from './venueReviews.mjs';
 import { seedVenues } from './venues.mjs';
+
+/** Sequential, because each step writes the players' documents; the tops do so through triggers. */
+async function seedPlayerActivity({ db, nowMs }) {
+  await seedHistory({ db, nowMs });
+  await seedVenueReviews({ db, nowMs });
+  await seedTops({ db, nowMs });
+}
 
 /** Fills empty emulators. The same `nowMs` always gives the same documents. */
 export async function seedDemoData({ db, auth, nowMs }) {
   await seedTestLogins({ auth });
   await seedPlayers({ db, nowMs });
-  // Before the tops, whose triggers would contend with scoring for the players' documents.
-  await seedHistory({ db, nowMs });
-  await seedTops({ db, nowMs });
-  await seedPlayerLocations({ db, nowMs });
   await seedVenues({ db, nowMs });
+  await Promise.all([seedPlayerActivity({ db, nowMs }), seedVenuePhotos({ db, nowMs })]);
+  await seedPlayerLocations({ db, nowMs });
   await seedBattles({ db, nowMs });
 }
 

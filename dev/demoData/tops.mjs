@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { DAY_MS, MAX_PINNED_TOPS } from '@gatuo/functions/domain';
 
 import { uploadMedia } from '../../functions/media/uploadMedia.js';
 import { refreshPlayerSummary } from '../../functions/players/refreshPlayerSummary.js';
 import { DEMO_PLAYERS, getDemoPlayerId } from './playerTable.mjs';
+import { createDeterministicUuid } from './random.mjs';
 import { renderTopPhoto } from './topPhotos.mjs';
 import { FEATURED_TOP_NAMES, TOPS_BY_GENERATION } from './topTable.mjs';
 
@@ -11,11 +11,6 @@ const FEATURED_PLAYER_ID = getDemoPlayerId('xiaoyu');
 // Encoding dominates the seeding time, so only the first players in the table get photos.
 const PHOTOGRAPHED_PLAYER_COUNT = 8;
 const FEATURED_PHOTO_COUNT = 10;
-
-function createDeterministicUuid(seed) {
-  const digits = createHash('sha256').update(seed).digest('hex');
-  return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
-}
 
 function selectTops({ id, generations }, playerIndex) {
   if (id === FEATURED_PLAYER_ID) {

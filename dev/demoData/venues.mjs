@@ -1,11 +1,14 @@
 import { DAY_MS } from '@gatuo/functions/domain';
 
+import { createVenue } from '../../functions/venues/index.js';
+import { DEMO_PLAYERS } from './playerTable.mjs';
+
 // Columns: key, name, lat, lng, NORMAL review count, CANT_FIND review count.
 const VENUE_ROWS = [
   // Within 5 km of the default position.
   ['daan-park', '大安森林公園 露天音樂台', 25.0309, 121.5358, 12, 1],
   ['ntu-gym', '臺大綜合體育館 前廣場', 25.0217, 121.5353, 7, 0],
-  ['guting', '古亭河濱 橋下廣場', 25.0186, 121.5208, 5, 2],
+  ['guting', '古亭河濱 橋下廣場', 25.0186, 121.5208, 4, 3],
   ['youth-park', '青年公園 露天音樂台', 25.0228, 121.5055, 6, 0],
   ['memorial-hall', '國父紀念館 迴廊', 25.04, 121.5602, 15, 0],
   ['expo-park', '花博公園 圓山廣場', 25.07, 121.5205, 9, 1],
@@ -36,15 +39,14 @@ export const DEMO_VENUES_BY_KEY = Object.fromEntries(
   ]),
 );
 
+/** The tallies start at zero; `seedVenueReviews` raises them to `reviewCounts`. */
 export async function seedVenues({ db, nowMs }) {
-  const batch = db.batch();
-  for (const { id, ...venue } of Object.values(DEMO_VENUES_BY_KEY)) {
-    batch.set(db.doc(`venues/${id}`), {
-      ...venue,
-      status: 'ACTIVE',
-      photoKeys: [],
-      createdAt: nowMs - 50 * DAY_MS,
-    });
-  }
-  await batch.commit();
+  await Promise.all(
+    Object.values(DEMO_VENUES_BY_KEY).map(({ id, name, lat, lng }, venueIndex) =>
+      createVenue(
+        { db, playerId: DEMO_PLAYERS.at(-1 - venueIndex).id, nowMs: nowMs - 50 * DAY_MS },
+        { venueId: id, name, lat, lng, playerLat: lat, playerLng: lng, photoKey: null },
+      ),
+    ),
+  );
 }

@@ -11,6 +11,7 @@ const CODES_BY_REASON = {
   [Reason.RATE_LIMITED]: 'resource-exhausted',
   [Reason.NOT_OWNER]: 'permission-denied',
   [Reason.MEDIA_NOT_FOUND]: 'not-found',
+  [Reason.VENUE_NOT_FOUND]: 'not-found',
   [Reason.PHOTO_TOO_LARGE]: 'invalid-argument',
   [Reason.INVALID_IMAGE]: 'invalid-argument',
   [Reason.IMAGE_TOO_MANY_PIXELS]: 'invalid-argument',

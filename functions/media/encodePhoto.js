@@ -40,7 +40,7 @@ async function openJpeg(bytes) {
   if (!JPEG_SIGNATURE.equals(bytes.subarray(0, JPEG_SIGNATURE.length))) {
     throwInvalidImage({ message: 'the signature is missing.' });
   }
-  // Imported here because every function loads index.js, and only this one needs sharp.
+  // Imported here because every function loads index.js, and most do not need sharp.
   const { default: sharp } = await import('sharp');
   const header = sharp(bytes, { limitInputPixels: false });
   const { width, height } = await header.metadata().catch(throwInvalidImage);

@@ -14,6 +14,8 @@ const EQUALITY_ONLY_QUERIES = [
   'matchRecords: isScored ASCENDING, pairDayKey ASCENDING',
   'tops: generation ASCENDING, ownerId ASCENDING',
   'tops: ownerId ASCENDING, pinned ASCENDING',
+  'venuePhotos: uploaderId ASCENDING, venueId ASCENDING',
+  'venueReviews: playerId ASCENDING, venueId ASCENDING',
 ];
 
 const { indexes: declaredIndexes } = JSON.parse(
