@@ -107,13 +107,8 @@ const styles = StyleSheet.create({
   slotNumber: { position: 'absolute', top: spacing.sm, left: spacing.md },
   unpinButton: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
   emptySlot: {
-    ...layout.center,
+    ...layout.placeholder,
     flex: 1,
-    gap: spacing.sm,
     minHeight: 132,
-    borderColor: colors.borderStrong,
-    borderRadius: radius.card,
-    borderStyle: 'dashed',
-    borderWidth: 1,
   },
 });

@@ -7,6 +7,7 @@ import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
 import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
+import CancelCircleIcon from '@hugeicons/core-free-icons/CancelCircleIcon';
 import ChampionIcon from '@hugeicons/core-free-icons/ChampionIcon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
@@ -16,11 +17,14 @@ import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import FireIcon from '@hugeicons/core-free-icons/FireIcon';
 import Gps01Icon from '@hugeicons/core-free-icons/Gps01Icon';
 import GpsOff01Icon from '@hugeicons/core-free-icons/GpsOff01Icon';
+import HelpCircleIcon from '@hugeicons/core-free-icons/HelpCircleIcon';
 import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
+import ImageAdd01Icon from '@hugeicons/core-free-icons/ImageAdd01Icon';
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon';
 import LocationOffline01Icon from '@hugeicons/core-free-icons/LocationOffline01Icon';
 import Logout01Icon from '@hugeicons/core-free-icons/Logout01Icon';
 import MapsIcon from '@hugeicons/core-free-icons/MapsIcon';
+import Navigation03Icon from '@hugeicons/core-free-icons/Navigation03Icon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import PinIcon from '@hugeicons/core-free-icons/PinIcon';
 import PinOffIcon from '@hugeicons/core-free-icons/PinOffIcon';
@@ -36,9 +40,11 @@ import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected0
 
 export const ICONS = {
   add: Add01Icon,
+  addImage: ImageAdd01Icon,
   back: ArrowLeft01Icon,
   battle: Sword03Icon,
   camera: Camera01Icon,
+  cancelled: CancelCircleIcon,
   clock: Clock01Icon,
   close: Cancel01Icon,
   crown: CrownIcon,
@@ -54,9 +60,11 @@ export const ICONS = {
   location: Location01Icon,
   locationOff: LocationOffline01Icon,
   map: MapsIcon,
+  navigate: Navigation03Icon,
   offline: WifiDisconnected01Icon,
   pin: PinIcon,
   player: UserIcon,
+  question: HelpCircleIcon,
   radar: Radar01Icon,
   recenter: Gps01Icon,
   refresh: RefreshIcon,

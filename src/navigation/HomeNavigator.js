@@ -1,6 +1,7 @@
 import { useSession } from '../queries/SessionContext';
 import { useMatchInvalidation } from '../queries/useMatchInvalidation';
 import { useOwnTops } from '../queries/useOwnTops';
+import { AddVenueScreen } from '../screens/addVenue/AddVenueScreen';
 import { OwnTopScreen } from '../screens/collection/OwnTopScreen';
 import { PlayerCollectionScreen } from '../screens/collection/PlayerCollectionScreen';
 import { PlayerTopScreen } from '../screens/collection/PlayerTopScreen';
@@ -8,6 +9,8 @@ import { TopFormScreen } from '../screens/collection/TopFormScreen';
 import { BadgeCelebration } from '../screens/player/badges/BadgeCelebration';
 import { PlayerScreen } from '../screens/player/PlayerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { VenuePhotosScreen } from '../screens/venue/photos/VenuePhotosScreen';
+import { VenueScreen } from '../screens/venue/VenueScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 
@@ -29,6 +32,9 @@ export function HomeNavigator() {
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="PlayerCollection" component={PlayerCollectionScreen} />
         <Stack.Screen name="PlayerTop" component={PlayerTopScreen} />
+        <Stack.Screen name="Venue" component={VenueScreen} />
+        <Stack.Screen name="VenuePhotos" component={VenuePhotosScreen} />
+        <Stack.Screen name="AddVenue" component={AddVenueScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
       <OwnDataLoader />

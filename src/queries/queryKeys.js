@@ -5,6 +5,10 @@ export const queryKeys = {
   locationAccess: () => ['locationAccess'],
   nearby: () => ['nearby'],
 
+  venue: (venueId) => ['venue', venueId],
+  ownVenuePhotos: (venueId) => ['ownVenuePhotos', venueId],
+  ownVenueReviews: (venueId) => ['ownVenueReviews', venueId],
+
   ownTops: () => ['ownTops'],
   playerTops: (playerId) => ['playerTops', playerId],
   collectionPreview: (playerId) => ['collectionPreview', playerId],

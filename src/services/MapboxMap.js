@@ -75,7 +75,9 @@ function MapboxMap({ scene, camera, onZoomChange, onMarkerPress, onMapPress, onL
       pitchEnabled={false}
       scaleBarEnabled={false}
       logoPosition={{ top: 8, left: 8 }}
-      attributionPosition={{ top: 8, right: 8 }}
+      attributionPosition={{ top: 8, left: 96 }}
+      // On Android, a form's scroll view would otherwise take over vertical pans.
+      requestDisallowInterceptTouchEvent
       onDidFinishLoadingMap={() => {
         hasLoadedRef.current = true;
       }}

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { colors } from './colors';
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, gutter: 16 };
 
 export const radius = { tag: 6, control: 12, card: 16, sheet: 24, pill: 999 };
@@ -17,5 +19,15 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.sm },
   gutter: { paddingHorizontal: spacing.gutter },
   content: { padding: spacing.gutter, paddingTop: spacing.sm, gap: spacing.lg },
+  /** The dashed outline of something that the player can add. */
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.card,
+    borderStyle: 'dashed',
+    borderWidth: 1,
+  },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -13,7 +13,8 @@ export const errors = {
   UNAUTHENTICATED: '登入已失效，請重新登入',
   SESSION_REVOKED: '你的帳號已在另一部裝置登入',
   INVALID_INPUT: '資料格式不正確，請檢查後再試',
-  RATE_LIMITED: '操作太頻繁了，請稍後再試',
+  RATE_LIMITED: '已達次數上限，請稍後再試',
+  RATE_LIMITED_UNTIL: '已達次數上限，{{retryTime}} 後可以再試',
   PROFILE_REQUIRED: '請先建立玩家檔案',
   PROFILE_EXISTS: '這個帳號已經有玩家檔案了',
   NICKNAME_TAKEN: '這個暱稱已經有人使用，換一個試試',
@@ -25,4 +26,9 @@ export const errors = {
   PHOTO_TOO_LARGE: '照片超過 5 MB，請換一張',
   INVALID_IMAGE: '這個檔案不是照片或已經損壞，請換一張',
   IMAGE_TOO_MANY_PIXELS: '照片的像素太高，請換一張小一點的',
+
+  VENUE_NOT_FOUND: '找不到這個場地',
+  VENUE_HIDDEN: '這個場地已經下架',
+  VENUE_TOO_FAR: '場地必須在你的 5 公里內',
+  VENUE_PHOTO_LIMIT_REACHED: '這個場地的照片已達上限',
 };

@@ -4,3 +4,4 @@ export * from './common';
 export * from './errors';
 export * from './nearby';
 export * from './stats';
+export * from './venue';

@@ -13,7 +13,7 @@ import { Caption, Text } from '../../components/Text';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSignIn } from '../../queries/useSignIn';
 import { useSessionStore } from '../../store/sessionStore';
-import { colors, layout, radius, spacing } from '../../theme';
+import { colors, layout, spacing } from '../../theme';
 import { SignInArtwork } from './SignInArtwork';
 import { Wordmark } from './Wordmark';
 
@@ -45,11 +45,7 @@ export function SignInScreen() {
 
       <View style={styles.actions}>
         {signOutReason && (
-          <NoticeBar
-            icon="device"
-            message={t(`signIn.notices.${signOutReason}`)}
-            style={styles.notice}
-          />
+          <NoticeBar icon="device" message={t(`signIn.notices.${signOutReason}`)} isRounded />
         )}
         <Button
           variant="light"
@@ -83,7 +79,6 @@ const styles = StyleSheet.create({
   artworkArea: { flex: 4, alignItems: 'center', justifyContent: 'flex-end', marginTop: spacing.lg },
   pitch: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   actions: { gap: spacing.md, paddingBottom: spacing.lg },
-  notice: { borderRadius: radius.control, paddingVertical: spacing.xs },
   googleLogo: { width: 20, height: 20 },
   privacyNote: { ...layout.tightRow, justifyContent: 'center' },
 });

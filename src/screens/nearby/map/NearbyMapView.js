@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { createFittedCamera } from '../../../lib/mapScene';
 import { useServices } from '../../../services/ServicesContext';
 import { layout, spacing } from '../../../theme';
+import { AddVenueButton } from '../AddVenueButton';
 import { MapUnavailable } from './MapUnavailable';
 import { createClusterIndex, createNearbyScene, expandCluster } from './nearbyScene';
 import { SelectionCard } from './SelectionCard';
@@ -51,6 +52,7 @@ export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) 
       />
       <View style={styles.controls}>
         <View style={styles.buttons}>
+          <AddVenueButton />
           <IconButton
             variant="outlined"
             icon="recenter"

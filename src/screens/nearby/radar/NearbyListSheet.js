@@ -9,6 +9,7 @@ import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, layout, sizes, spacing } from '../../../theme';
+import { AddVenueButton } from '../AddVenueButton';
 import { NearbyRow } from '../NearbyRow';
 import { NearbyListEmpty } from './NearbyListEmpty';
 
@@ -69,6 +70,7 @@ export function NearbyListSheet({ items, collapsedHeight, onOpenItem }) {
             />
           ))}
         </View>
+        <AddVenueButton variant={items?.venues.length === 0 ? 'primary' : 'secondary'} />
       </View>
       {items ? (
         <BottomSheetFlatList

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Glow } from '../../../components/Glow';
+import { Icon } from '../../../components/Icon';
+import { Photo } from '../../../components/Photo';
+import { Caption } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { VenueMarker } from '../../../components/VenueMarker';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { joinDetails } from '../../../lib/joinDetails';
+import { colors, layout, radius, spacing } from '../../../theme';
+import { AddPhotoSheet } from './AddPhotoSheet';
+import { formatPhotoStatus, PhotoStatusTag } from './PhotoStatusTag';
+import { useGalleryPhotos } from './useGalleryPhotos';
+
+const ADD_TILE_WIDTH = 84;
+const GALLERY_HEIGHT = 168;
+// With several photos, the edge of the next one shows that the row scrolls.
+const NEXT_PHOTO_PEEK = 28;
+
+export function VenueGallery({ venue }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const photos = useGalleryPhotos(venue);
+  const addSheet = useDisclosure();
+  const listWidth = useWindowDimensions().width - 2 * spacing.gutter - ADD_TILE_WIDTH - spacing.sm;
+  const tileStyle = [
+    styles.tile,
+    { width: photos.length > 1 ? listWidth - NEXT_PHOTO_PEEK : listWidth },
+  ];
+
+  function renderPhoto({ item: photo, index: photoIndex }) {
+    return (
+      <Card
+        label={joinDetails(
+          t('venuePhotos.photoLabel', { photoNumber: photoIndex + 1 }),
+          formatPhotoStatus(t, photo),
+        )}
+        onPress={() => navigation.navigate('VenuePhotos', { venueId: venue.id, photoIndex })}
+        style={tileStyle}
+      >
+        <Icon name="image" size={28} color={colors.borderStrong} />
+        <Photo photoKey={photo.key} transition={150} style={styles.photo} />
+        <PhotoStatusTag photo={photo} style={styles.statusTag} />
+      </Card>
+    );
+  }
+
+  return (
+    <View style={layout.columns}>
+      <FlatList
+        horizontal
+        data={photos}
+        renderItem={renderPhoto}
+        initialNumToRender={2}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={layout.stack}
+        ListEmptyComponent={
+          <Card style={tileStyle}>
+            <Glow color={colors.venue} />
+            <VenueMarker size={56} />
+            <Caption color={colors.foregroundSecondary}>{t('venuePhotos.empty')}</Caption>
+          </Card>
+        }
+      />
+      <Touchable label={t('venuePhotos.add')} onPress={addSheet.open} style={styles.addTile}>
+        <Icon name="addImage" size={24} color={colors.foregroundSecondary} />
+        <Caption color={colors.foregroundSecondary} align="center">
+          {t('venuePhotos.add')}
+        </Caption>
+      </Touchable>
+      {addSheet.isOpen && <AddPhotoSheet venueId={venue.id} onClose={addSheet.close} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
+  tile: { ...layout.center, gap: spacing.sm, height: GALLERY_HEIGHT },
+  photo: { ...layout.overlay, borderRadius: radius.card - 1 },
+  statusTag: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '100%' },
+  addTile: { ...layout.placeholder, width: ADD_TILE_WIDTH },
+});
