@@ -87,6 +87,7 @@ for (const name of [
   'playerLocations',
   'nicknames',
   'rateLimits',
+  'venueCreators',
   'media',
   'mediaFiles',
   'undeclaredCollection',

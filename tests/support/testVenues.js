@@ -1,7 +1,13 @@
 import { moderateVenuePhoto } from '../../functions/moderation/moderateVenuePhotos.js';
-import { db } from './db.js';
-import { createRandomPosition, createUniqueId } from './testData.js';
+import { db, writeDocuments } from './db.js';
+import { buildVenue, createRandomPosition, createUniqueId } from './testData.js';
 import { createJpeg } from './testMedia.js';
+
+export async function createTestVenue(overrides, targetDb = db) {
+  const venue = buildVenue(createRandomPosition(), overrides);
+  await writeDocuments(targetDb, 'venues', [venue]);
+  return venue;
+}
 
 /** The input of `createVenue` for a player who stands at a random position. */
 export function buildVenueInput(overrides) {
