@@ -1,5 +1,7 @@
 export * from './badges.js';
 export * from './battleScoring.js';
+export * from './battles.js';
+export * from './battleStateMachine.js';
 export * from './counties.js';
 export * from './errors.js';
 export * from './fieldSchemas.js';

@@ -9,6 +9,8 @@ export const RATE_LIMITS = Object.freeze({
   ],
   uploadMedia: [{ maxCalls: 200, windowMs: DAY_MS }],
   createVenue: [{ maxCalls: 10, windowMs: DAY_MS }],
+  createBattle: [{ maxCalls: 30, windowMs: DAY_MS }],
+  invitePlayer: [{ maxCalls: 20, windowMs: DAY_MS }],
 });
 
 /**

@@ -1,5 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { getGridCell, HOUR_MS } from '../../functions/domain/index.js';
+import { getGridCell, getOpeningChanges } from '../../functions/domain/index.js';
 
 /** 12 lowercase hexadecimal digits: valid as a document id, a project id suffix and a nickname. */
 export function createUniqueId() {
@@ -64,27 +64,22 @@ export function buildVenue({ lat, lng }, overrides) {
   };
 }
 
+/** An OPEN battle. `participantIds` and `deadlineAt` follow `hostId`, `type` and `startAt`. */
 export function buildBattle(venue, overrides) {
-  const hostId = createUniqueId();
-  const nowMs = Date.now();
-  return {
+  const battle = {
     id: createUniqueId(),
     venueId: venue.id,
     venueName: venue.name,
     venueLat: venue.lat,
     venueLng: venue.lng,
-    hostId,
+    hostId: createUniqueId(),
     type: 'INSTANT',
     generation: 'X',
-    startAt: nowMs,
-    deadlineAt: nowMs + HOUR_MS,
+    startAt: Date.now(),
     maxPlayers: 4,
-    state: 'OPEN',
-    participantIds: [hostId],
-    matchResults: [],
-    createdAt: nowMs,
     ...overrides,
   };
+  return { ...battle, ...getOpeningChanges(battle, Date.now()), ...overrides };
 }
 
 /** A `genStats` document. `id` and `winRate` follow the overridden fields. */
