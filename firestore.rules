@@ -117,5 +117,10 @@ service cloud.firestore {
       allow get: if isActive();
       allow list: if isActive() && request.auth.uid in resource.data.participantIds;
     }
+
+    match /invitations/{invitationId} {
+      allow read: if isActive()
+        && (isSignedInAs(resource.data.inviteeId) || isSignedInAs(resource.data.inviterId));
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import * as battles from './battles/index.js';
 import * as domain from './domain/index.js';
 import { requireGoogleSignIn, requireSession } from './lib/authorization.js';
 import { createCallable } from './lib/createCallable.js';
@@ -54,6 +55,33 @@ export const removeVenuePhoto = createCallable(
   domain.removeVenuePhotoSchema,
 );
 
+export const createBattle = createCallable(battles.createBattle, domain.createBattleSchema);
+export const listVenueBattles = createCallable(
+  battles.listVenueBattles,
+  domain.listVenueBattlesSchema,
+);
+export const joinBattle = createCallable(battles.joinBattle, domain.battleActionSchema);
+export const leaveBattle = createCallable(battles.leaveBattle, domain.battleActionSchema);
+export const startBattle = createCallable(battles.startBattle, domain.battleActionSchema);
+export const cancelBattle = createCallable(battles.cancelBattle, domain.battleActionSchema);
+export const submitMatchResults = createCallable(
+  battles.submitMatchResults,
+  domain.submitMatchResultsSchema,
+);
+export const confirmMatchResult = createCallable(
+  battles.confirmMatchResult,
+  domain.matchResultActionSchema,
+);
+export const disputeMatchResult = createCallable(
+  battles.disputeMatchResult,
+  domain.matchResultActionSchema,
+);
+export const invitePlayer = createCallable(battles.invitePlayer, domain.invitePlayerSchema);
+export const declineInvitation = createCallable(
+  battles.declineInvitation,
+  domain.battleActionSchema,
+);
+
 export const media = createMediaEndpoint();
 
 export const deleteUnreferencedMedia = createScheduledFunction(
@@ -62,3 +90,5 @@ export const deleteUnreferencedMedia = createScheduledFunction(
 export const deleteStalePositions = createScheduledFunction(SCHEDULED_JOBS.deleteStalePositions);
 export const hideVenues = createScheduledFunction(SCHEDULED_JOBS.hideVenues);
 export const moderateVenuePhotos = createScheduledFunction(SCHEDULED_JOBS.moderateVenuePhotos);
+export const expireBattles = createScheduledFunction(SCHEDULED_JOBS.expireBattles);
+export const autoConfirmResults = createScheduledFunction(SCHEDULED_JOBS.autoConfirmResults);

@@ -12,6 +12,7 @@ const SERVER_WRITTEN_COLLECTIONS = [
   'venuePhotos',
   'venueReviews',
   'battles',
+  'invitations',
   'genStats',
   'matchRecords',
   'badges',

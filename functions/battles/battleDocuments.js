@@ -1,0 +1,48 @@
+import { DomainError, getBattleRefusal, Reason } from '../domain/index.js';
+
+export const getBattleRef = (db, battleId) => db.doc(`battles/${battleId}`);
+export const getInvitationRef = (db, battleId, inviteeId) =>
+  db.doc(`invitations/${battleId}_${inviteeId}`);
+
+export const toBattle = (snapshot) => ({ id: snapshot.id, ...snapshot.data() });
+
+/** The unexpired OPEN battles whose `field` equals `value`, soonest first. */
+export function getOpenBattlesQuery({ db, nowMs }, field, value) {
+  return db
+    .collection('battles')
+    .where(field, '==', value)
+    .where('state', '==', 'OPEN')
+    .where('deadlineAt', '>', nowMs)
+    .orderBy('deadlineAt');
+}
+
+/** Returns the battle with its `id`, or throws BATTLE_NOT_FOUND. */
+export async function readBattle({ db, transaction }, battleId) {
+  const snapshot = await transaction.get(getBattleRef(db, battleId));
+  if (!snapshot.exists) {
+    throw new DomainError(Reason.BATTLE_NOT_FOUND, `${snapshot.ref.path} does not exist.`);
+  }
+  return toBattle(snapshot);
+}
+
+export function updateBattle({ db, transaction }, { id }, changes) {
+  transaction.update(getBattleRef(db, id), changes);
+}
+
+/** Calls `operation(context, battle)` in a transaction. `context` is `caller` plus `transaction`. */
+export function runBattleTransaction(caller, battleId, operation) {
+  return caller.db.runTransaction(async (transaction) => {
+    const context = { ...caller, transaction };
+    return operation(context, await readBattle(context, battleId));
+  });
+}
+
+export function assertActionAllowed(context, action, battle) {
+  const reason = getBattleRefusal(action, battle, context);
+  if (reason) {
+    throw new DomainError(
+      reason,
+      `action=${action} is refused for battles/${battle.id} in state=${battle.state}: ${reason}.`,
+    );
+  }
+}

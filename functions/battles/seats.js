@@ -1,0 +1,16 @@
+import { getInvitationRef, updateBattle } from './battleDocuments.js';
+
+/** Adds the caller to `battle`, accepts their invitation and returns the battle. Reads, then writes. */
+export async function takeSeat(context, battle) {
+  const { db, transaction, playerId } = context;
+  const invitation = await transaction.get(getInvitationRef(db, battle.id, playerId));
+  if (invitation.exists) transaction.update(invitation.ref, { status: 'ACCEPTED' });
+  const participantIds = [...battle.participantIds, playerId];
+  updateBattle(context, battle, { participantIds });
+  return { ...battle, participantIds };
+}
+
+export function freeSeat(context, battle, playerId) {
+  const participantIds = battle.participantIds.filter((id) => id !== playerId);
+  updateBattle(context, battle, { participantIds });
+}
