@@ -1,94 +1,138 @@
-import { fromTaiwanTime, HOUR_MS, MINUTE_MS, toTaiwanTime } from '@gatuo/functions/domain';
+import {
+  fromTaiwanTime,
+  getMatchConfirmerId,
+  HOUR_MS,
+  MINUTE_MS,
+  toTaiwanTime,
+} from '@gatuo/functions/domain';
 
+import * as operations from '../../functions/battles/index.js';
+import { OPEN_BATTLES, PAST_BATTLES } from './battleTable.mjs';
+import { markBadgesCelebrated } from './history.mjs';
 import { getDemoPlayerId } from './playerTable.mjs';
 import { DEMO_VENUES_BY_KEY } from './venues.mjs';
 
-// The first participant is the host. A battle without `startHour` (Taiwan time) is instant.
-const DEMO_BATTLES = [
-  {
-    id: 'demo-battle-daan-instant',
-    venueKey: 'daan-park',
-    generation: 'X',
-    maxPlayers: 4,
-    playerKeys: ['xiaokai', 'leishen', 'fish'],
-  },
-  {
-    id: 'demo-battle-daan-scheduled',
-    venueKey: 'daan-park',
-    generation: 'BURST',
-    maxPlayers: 8,
-    playerKeys: ['qingtian', 'axiang'],
-    startHour: 14,
-  },
-  {
-    id: 'demo-battle-memorial-hall',
-    venueKey: 'memorial-hall',
-    generation: 'METAL',
-    maxPlayers: 6,
-    playerKeys: ['xiaohao', 'overtime', 'leo'],
-    startHour: 19.5,
-  },
-  {
-    id: 'demo-battle-youth-park',
-    venueKey: 'youth-park',
-    generation: 'WOOD',
-    maxPlayers: 4,
-    playerKeys: ['abo'],
-    startHour: 9,
-  },
-  {
-    id: 'demo-battle-taichung',
-    venueKey: 'taichung',
-    generation: 'X',
-    maxPlayers: 4,
-    playerKeys: ['qinmei', 'fengjia'],
-  },
-];
+const OPEN_BATTLE_AGE_MS = 10 * MINUTE_MS;
+const MIN_SCHEDULE_LEAD_MS = 30 * MINUTE_MS;
 
 function getNextStartAt(startHour, nowMs) {
   const startToday = toTaiwanTime(nowMs).startOf('day').add(startHour, 'hour');
-  const isUpcoming = fromTaiwanTime(startToday) > nowMs;
+  const isUpcoming = fromTaiwanTime(startToday) > nowMs + MIN_SCHEDULE_LEAD_MS;
   return fromTaiwanTime(isUpcoming ? startToday : startToday.add(1, 'day'));
 }
 
-function createBattleDocument({ venueKey, generation, maxPlayers, playerKeys, startHour }, nowMs) {
-  const venue = DEMO_VENUES_BY_KEY[venueKey];
-  const participantIds = playerKeys.map(getDemoPlayerId);
-  const isInstant = startHour === undefined;
-  const createdAt = nowMs - 10 * MINUTE_MS;
-  const startAt = isInstant ? createdAt : getNextStartAt(startHour, nowMs);
-  return {
-    venueId: venue.id,
-    venueName: venue.name,
-    venueLat: venue.lat,
-    venueLng: venue.lng,
-    hostId: participantIds[0],
-    type: isInstant ? 'INSTANT' : 'SCHEDULED',
+function createHostContext({ db, nowMs }, { playerKeys }) {
+  return { db, nowMs, playerId: getDemoPlayerId(playerKeys[0]) };
+}
+
+async function readBattle(db, battleId) {
+  return (await db.doc(`battles/${battleId}`).get()).data();
+}
+
+async function createRoom(context, row) {
+  const { id: battleId, venueKey, generation, maxPlayers, playerKeys, startHour } = row;
+  await operations.createBattle(createHostContext(context, row), {
+    battleId,
+    venueId: DEMO_VENUES_BY_KEY[venueKey].id,
     generation,
-    startAt,
-    deadlineAt: startAt + HOUR_MS,
     maxPlayers,
-    state: 'OPEN',
-    participantIds,
-    matchResults: [],
-    createdAt,
+    ...(startHour === undefined
+      ? { type: 'INSTANT' }
+      : { type: 'SCHEDULED', startAt: getNextStartAt(startHour, context.nowMs) }),
+  });
+  for (const playerId of playerKeys.slice(1).map(getDemoPlayerId)) {
+    await operations.joinBattle({ ...context, playerId }, { battleId });
+  }
+}
+
+function startBattle(context, row) {
+  return operations.startBattle(createHostContext(context, row), { battleId: row.id });
+}
+
+function cancelBattle(context, row) {
+  return operations.cancelBattle(createHostContext(context, row), { battleId: row.id });
+}
+
+async function expireBattle({ db }, row) {
+  const { deadlineAt } = await readBattle(db, row.id);
+  await operations.expireBattles({ db, nowMs: deadlineAt });
+}
+
+function submitResults(context, row) {
+  return operations.submitMatchResults(createHostContext(context, row), {
+    battleId: row.id,
+    matchResults: row.matches.map(([winnerKey, loserKey]) => ({
+      winnerId: getDemoPlayerId(winnerKey),
+      loserId: getDemoPlayerId(loserKey),
+    })),
+  });
+}
+
+function createResponseStep(operation) {
+  return async (context, row) => {
+    const battle = await readBattle(context.db, row.id);
+    for (const match of battle.matchResults) {
+      await operation(
+        { ...context, playerId: getMatchConfirmerId(battle, match) },
+        { battleId: row.id, matchResultId: match.id },
+      );
+    }
   };
 }
 
-export async function seedBattles({ db, nowMs }) {
-  await Promise.all(
-    DEMO_BATTLES.map((battle) =>
-      db.doc(`battles/${battle.id}`).set(createBattleDocument(battle, nowMs)),
-    ),
-  );
+const STEPS_BY_STATE = {
+  STARTED: [startBattle],
+  AWAITING_CONFIRM: [startBattle, submitResults],
+  COMPLETED: [startBattle, submitResults, createResponseStep(operations.confirmMatchResult)],
+  DISPUTED: [startBattle, submitResults, createResponseStep(operations.disputeMatchResult)],
+  CANCELLED: [cancelBattle],
+  EXPIRED: [expireBattle],
+};
+
+async function seedPastBattle({ db, nowMs }, row) {
+  const createdAt = nowMs - row.hoursAgo * HOUR_MS;
+  for (const [stepIndex, runStep] of [createRoom, ...STEPS_BY_STATE[row.state]].entries()) {
+    await runStep({ db, nowMs: createdAt + stepIndex * 10 * MINUTE_MS }, row);
+  }
 }
 
-/** Recreates each demo battle that reached its deadline while still open. */
-export async function refreshBattles({ db, nowMs }) {
-  for (const battle of DEMO_BATTLES) {
-    const snapshot = await db.doc(`battles/${battle.id}`).get();
-    if (snapshot.get('state') === 'OPEN' && snapshot.get('deadlineAt') <= nowMs) {
-      await snapshot.ref.set(createBattleDocument(battle, nowMs));
-    }
+async function seedOpenBattle({ db, nowMs }, row) {
+  await createRoom({ db, nowMs: nowMs - OPEN_BATTLE_AGE_MS }, row);
+  if (row.inviteeKey) {
+    await operations.invitePlayer(createHostContext({ db, nowMs }, row), {
+      battleId: row.id,
+      inviteeId: getDemoPlayerId(row.inviteeKey),
+    });
   }
+}
+
+export async function seedBattles(context) {
+  // Sequential, because concurrent transactions on the battles collection contend for locks.
+  for (const row of PAST_BATTLES) await seedPastBattle(context, row);
+  for (const row of OPEN_BATTLES) await seedOpenBattle(context, row);
+  await markBadgesCelebrated(context.db);
+}
+
+async function deleteBattle(db, battleId) {
+  const invitations = await db.collection('invitations').where('battleId', '==', battleId).get();
+  const batch = db.batch().delete(db.doc(`battles/${battleId}`));
+  for (const { ref } of invitations.docs) batch.delete(ref);
+  await batch.commit();
+}
+
+/** A battle that left OPEN stays in its players' history, so its successor gets a numbered id. */
+async function refreshOpenBattle({ db, nowMs }, row, sequenceNumber = 1) {
+  const id = sequenceNumber === 1 ? row.id : `${row.id}-${sequenceNumber}`;
+  const battle = await readBattle(db, id);
+  if (battle && battle.state !== 'OPEN') {
+    return refreshOpenBattle({ db, nowMs }, row, sequenceNumber + 1);
+  }
+  if (battle?.deadlineAt > nowMs) return;
+  await deleteBattle(db, id);
+  await createRoom({ db, nowMs }, { ...row, id });
+}
+
+/** Keeps one open battle per row: recreates one past its deadline, and replaces a played one. */
+export async function refreshBattles(context) {
+  for (const row of OPEN_BATTLES) await refreshOpenBattle(context, row);
 }

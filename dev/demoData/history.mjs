@@ -90,7 +90,7 @@ function createBattles(nowMs) {
     .map((battle, index) => ({ id: `demo-history-${index}`, ...battle }));
 }
 
-async function markBadgesCelebrated(db) {
+export async function markBadgesCelebrated(db) {
   const batch = db.batch();
   for (const badge of (await db.collection('badges').get()).docs) {
     batch.update(badge.ref, { celebratedAt: badge.get('earnedAt') });

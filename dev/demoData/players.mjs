@@ -6,7 +6,7 @@ import { createAccountDocument } from '../../functions/sessions/createAccountDoc
 import { DEMO_PLAYERS } from './playerTable.mjs';
 import { createSeededRandom } from './random.mjs';
 
-async function seedPlayer({ db, nowMs }, { id, nickname, county }) {
+export async function seedPlayer({ db, nowMs }, { id, nickname, county }) {
   const context = { db, playerId: id, nowMs };
   await db.doc(`accounts/${id}`).set(createAccountDocument());
   await createPlayerProfile(context, { nickname, county });

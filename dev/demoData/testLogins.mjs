@@ -2,13 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import { getDemoPlayerId } from './playerTable.mjs';
 
-const TEST_LOGINS = JSON.parse(readFileSync(new URL('../testLogins.json', import.meta.url)));
-
 /** The local part of a login's email is its key in the player table, if it has a profile. */
-export async function seedTestLogins({ auth }) {
+export const TEST_LOGINS = JSON.parse(
+  readFileSync(new URL('../testLogins.json', import.meta.url)),
+).map((login) => ({ ...login, id: getDemoPlayerId(login.email.split('@')[0]) }));
+
+/** Creates a user of the Auth emulator for each `{ id, email, name }`. */
+export async function importGoogleUsers(auth, users) {
   const { errors } = await auth.importUsers(
-    TEST_LOGINS.map(({ email, name }) => ({
-      uid: getDemoPlayerId(email.split('@')[0]),
+    users.map(({ id, email, name }) => ({
+      uid: id,
       email,
       emailVerified: true,
       displayName: name,
@@ -19,4 +22,8 @@ export async function seedTestLogins({ auth }) {
   if (errors.length > 0) {
     throw errors[0].error;
   }
+}
+
+export function seedTestLogins({ auth }) {
+  return importGoogleUsers(auth, TEST_LOGINS);
 }
