@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SCHEDULED_JOBS } from '../../functions/scheduledJobs.js';
 import { refreshDemoData, seedDemoData } from '../demoData/index.mjs';
+import { createDemoOpponents } from '../demoOpponents/index.mjs';
 import {
   connectToEmulators,
   EMULATOR_LOG_PATH,
@@ -14,6 +15,7 @@ import { runCommand, runScript } from './processes.mjs';
 
 const METRO_PORT = 8081;
 const JOB_INTERVAL_MS = 15_000;
+const OPPONENT_INTERVAL_MS = 500;
 const POLL_INTERVAL_MS = 250;
 
 const host = process.env.GATUO_DEV_HOST || LOOPBACK_HOST;
@@ -30,6 +32,16 @@ async function runJobsPeriodically(db) {
         .run({ db, nowMs: Date.now() })
         .catch((error) => console.error(`Job ${name} failed:`, error));
     }
+  }
+}
+
+async function runOpponentsPeriodically({ auth, db }) {
+  const { runDueActions } = createDemoOpponents({ auth, db, host });
+  while (true) {
+    await sleep(OPPONENT_INTERVAL_MS);
+    await runDueActions(Date.now()).catch((error) =>
+      console.error('Demo opponents failed:', error),
+    );
   }
 }
 
@@ -77,6 +89,7 @@ runScript(async () => {
   await Promise.race([
     failurePromise,
     runMetro(),
+    runOpponentsPeriodically({ auth, db }),
     printAddressWhenReady().then(() => runJobsPeriodically(db)),
   ]);
 });
