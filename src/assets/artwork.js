@@ -37,3 +37,10 @@ export const badgeImages = {
     locked: require('./images/badge-five-venues-reviewed-locked.webp'),
   },
 };
+
+/** The second top in the arena, in another colour where the generation has one. */
+export const rivalImages = {
+  ...generationImages,
+  BURST: require('./images/top-burst-blue.webp'),
+  X: require('./images/top-x-red.webp'),
+};

@@ -22,6 +22,7 @@ const DISABLED_VARIANT = {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -35,7 +36,7 @@ export function Button({
   const { fill, border, text } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
       onPress={onPress}

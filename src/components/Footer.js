@@ -17,7 +17,7 @@ export function Footer({ note, noteColor = colors.foregroundTertiary, onLayout, 
           {note}
         </Caption>
       )}
-      <View style={layout.columns}>{children}</View>
+      {children && <View style={layout.columns}>{children}</View>}
     </View>
   );
 }

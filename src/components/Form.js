@@ -7,7 +7,14 @@ import { Button } from './Button';
 import { Footer } from './Footer';
 
 /** Scrolling fields with a submit button; both the focused field and the button clear the keyboard. */
-export function Form({ submitLabel, onSubmit, isSubmitting, errorMessage, children }) {
+export function Form({
+  submitLabel,
+  onSubmit,
+  isSubmitting,
+  isSubmitDisabled,
+  errorMessage,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const [footerSize, onFooterLayout] = useLayoutSize();
   return (
@@ -25,6 +32,7 @@ export function Form({ submitLabel, onSubmit, isSubmitting, errorMessage, childr
           <Button
             label={submitLabel}
             isBusy={isSubmitting}
+            isDisabled={isSubmitDisabled}
             onPress={onSubmit}
             style={layout.fill}
           />

@@ -1,8 +1,12 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout } from '../theme';
 import { ConnectionBar } from './ConnectionBar';
+
+/** An element that every screen under the provider shows below its header. */
+export const ScreenBannerContext = createContext(null);
 
 /**
  * The frame of every screen: the top safe area, its `header`, and the reconnecting bar.
@@ -10,6 +14,7 @@ import { ConnectionBar } from './ConnectionBar';
  */
 export function Screen({ header, hasBottomInset = false, children }) {
   const insets = useSafeAreaInsets();
+  const banner = useContext(ScreenBannerContext);
   return (
     <View
       style={[
@@ -19,6 +24,7 @@ export function Screen({ header, hasBottomInset = false, children }) {
     >
       {header}
       <ConnectionBar />
+      {banner}
       <View style={layout.fill}>{children}</View>
     </View>
   );

@@ -4,7 +4,9 @@ import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon';
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import ArrowTurnBackwardIcon from '@hugeicons/core-free-icons/ArrowTurnBackwardIcon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import CancelCircleIcon from '@hugeicons/core-free-icons/CancelCircleIcon';
@@ -15,6 +17,7 @@ import CrownIcon from '@hugeicons/core-free-icons/CrownIcon';
 import DashboardSquare01Icon from '@hugeicons/core-free-icons/DashboardSquare01Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import FireIcon from '@hugeicons/core-free-icons/FireIcon';
+import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
 import Gps01Icon from '@hugeicons/core-free-icons/Gps01Icon';
 import GpsOff01Icon from '@hugeicons/core-free-icons/GpsOff01Icon';
 import HelpCircleIcon from '@hugeicons/core-free-icons/HelpCircleIcon';
@@ -35,7 +38,11 @@ import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import Shield01Icon from '@hugeicons/core-free-icons/Shield01Icon';
 import SmartPhone01Icon from '@hugeicons/core-free-icons/SmartPhone01Icon';
 import Sword03Icon from '@hugeicons/core-free-icons/Sword03Icon';
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import UserIcon from '@hugeicons/core-free-icons/UserIcon';
+import UserAdd01Icon from '@hugeicons/core-free-icons/UserAdd01Icon';
+import VolumeHighIcon from '@hugeicons/core-free-icons/VolumeHighIcon';
+import VolumeOffIcon from '@hugeicons/core-free-icons/VolumeOffIcon';
 import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
 
 export const ICONS = {
@@ -43,8 +50,10 @@ export const ICONS = {
   addImage: ImageAdd01Icon,
   back: ArrowLeft01Icon,
   battle: Sword03Icon,
+  calendar: Calendar03Icon,
   camera: Camera01Icon,
   cancelled: CancelCircleIcon,
+  check: Tick02Icon,
   clock: Clock01Icon,
   close: Cancel01Icon,
   crown: CrownIcon,
@@ -53,13 +62,16 @@ export const ICONS = {
   down: ArrowDown01Icon,
   edit: PencilEdit02Icon,
   fire: FireIcon,
+  flash: FlashIcon,
   forward: ArrowRight01Icon,
   gpsOff: GpsOff01Icon,
   grid: DashboardSquare01Icon,
   image: Image01Icon,
+  invite: UserAdd01Icon,
   location: Location01Icon,
   locationOff: LocationOffline01Icon,
   map: MapsIcon,
+  muted: VolumeOffIcon,
   navigate: Navigation03Icon,
   offline: WifiDisconnected01Icon,
   pin: PinIcon,
@@ -72,8 +84,10 @@ export const ICONS = {
   settings: Settings01Icon,
   shield: Shield01Icon,
   signOut: Logout01Icon,
+  sound: VolumeHighIcon,
   success: CheckmarkCircle02Icon,
   trophy: ChampionIcon,
+  undo: ArrowTurnBackwardIcon,
   unpin: PinOffIcon,
   up: ArrowUp01Icon,
   warning: Alert02Icon,

@@ -13,6 +13,7 @@ import { useIsVisible } from './useIsVisible';
 /**
  * Returns a shared value that rises by 1 every `periodMs` and wraps, while the screen is visible.
  * Use it in periodic expressions only: after a pause it continues from where it stopped.
+ * A `periodMs` of null keeps it still.
  */
 export function useLoopProgress(periodMs, initialProgress = 0) {
   const progress = useSharedValue(initialProgress);
@@ -20,7 +21,7 @@ export function useLoopProgress(periodMs, initialProgress = 0) {
   const isReducedMotion = useReducedMotion();
 
   useEffect(() => {
-    if (!isVisible || isReducedMotion) return undefined;
+    if (!periodMs || !isVisible || isReducedMotion) return undefined;
     const loop = withTiming(progress.get() + 1, { duration: periodMs, easing: Easing.linear });
     progress.set(withRepeat(loop, -1));
     return () => cancelAnimation(progress);

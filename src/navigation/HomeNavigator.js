@@ -1,7 +1,12 @@
+import { ScreenBannerContext } from '../components/Screen';
 import { useSession } from '../queries/SessionContext';
 import { useMatchInvalidation } from '../queries/useMatchInvalidation';
 import { useOwnTops } from '../queries/useOwnTops';
 import { AddVenueScreen } from '../screens/addVenue/AddVenueScreen';
+import { BattleScreen } from '../screens/battle/BattleScreen';
+import { CreateBattleScreen } from '../screens/battle/create/CreateBattleScreen';
+import { MyBattlesScreen } from '../screens/battle/myBattles/MyBattlesScreen';
+import { TaskBanner } from '../screens/battle/myBattles/TaskBanner';
 import { OwnTopScreen } from '../screens/collection/OwnTopScreen';
 import { PlayerCollectionScreen } from '../screens/collection/PlayerCollectionScreen';
 import { PlayerTopScreen } from '../screens/collection/PlayerTopScreen';
@@ -14,6 +19,8 @@ import { VenueScreen } from '../screens/venue/VenueScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 
+const TASK_BANNER = <TaskBanner />;
+
 /** Loads the collection and stats at start, so that they are cached before going offline. */
 function OwnDataLoader() {
   useOwnTops();
@@ -24,7 +31,7 @@ function OwnDataLoader() {
 /** Every screen of a signed-in player who has a profile. */
 export function HomeNavigator() {
   return (
-    <>
+    <ScreenBannerContext value={TASK_BANNER}>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="OwnTop" component={OwnTopScreen} />
@@ -35,10 +42,13 @@ export function HomeNavigator() {
         <Stack.Screen name="Venue" component={VenueScreen} />
         <Stack.Screen name="VenuePhotos" component={VenuePhotosScreen} />
         <Stack.Screen name="AddVenue" component={AddVenueScreen} />
+        <Stack.Screen name="CreateBattle" component={CreateBattleScreen} />
+        <Stack.Screen name="Battle" component={BattleScreen} />
+        <Stack.Screen name="MyBattles" component={MyBattlesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
       <OwnDataLoader />
       <BadgeCelebration />
-    </>
+    </ScreenBannerContext>
   );
 }

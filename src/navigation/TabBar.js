@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { joinDetails } from '../lib/joinDetails';
+import { useBattleTasks } from '../queries/useBattleTasks';
 import { colors, createGlow, layout, radius, spacing } from '../theme';
 
 const TAB_ICONS = { Nearby: 'radar', Collection: 'grid', Ranks: 'trophy', Me: 'player' };
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const { taskCount } = useBattleTasks();
 
   function selectTab(route) {
     // `useScrollToTop` listens for this event.
@@ -23,17 +27,21 @@ export function TabBar({ state, navigation, insets }) {
         const isSelected = routeIndex === state.index;
         const color = isSelected ? colors.accent : colors.foregroundTertiary;
         const label = t(`tabs.${route.name}`);
+        const badgeCount = route.name === 'Me' ? taskCount : 0;
         return (
           <Touchable
             key={route.key}
             role="tab"
-            label={label}
+            label={joinDetails(label, badgeCount > 0 && t('myBattles.taskCount', { taskCount }))}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
             style={styles.tab}
           >
             {isSelected && <View style={styles.indicator} />}
-            <Icon name={TAB_ICONS[route.name]} size={24} color={color} />
+            <View>
+              <Icon name={TAB_ICONS[route.name]} size={24} color={color} />
+              <CountBadge value={badgeCount} />
+            </View>
             <Text variant="tag" color={color} style={!isSelected && styles.unselectedLabel}>
               {label}
             </Text>

@@ -9,6 +9,14 @@ export const queryKeys = {
   ownVenuePhotos: (venueId) => ['ownVenuePhotos', venueId],
   ownVenueReviews: (venueId) => ['ownVenueReviews', venueId],
 
+  battle: (battleId) => ['battle', battleId],
+  participants: (battleId, participantIds) => ['participants', battleId, participantIds],
+  venueBattles: (venueId) => ['venueBattles', venueId],
+  activeBattles: () => ['activeBattles'],
+  endedBattles: () => ['endedBattles'],
+  receivedInvitations: () => ['receivedInvitations'],
+  sentInvitations: (battleId) => ['sentInvitations', battleId],
+
   ownTops: () => ['ownTops'],
   playerTops: (playerId) => ['playerTops', playerId],
   collectionPreview: (playerId) => ['collectionPreview', playerId],

@@ -3,6 +3,8 @@ import { createPersistedStore } from './createPersistedStore';
 export const useSettingsStore = createPersistedStore('settings', {
   nearbyMode: 'RADAR',
   nearbyGeneration: null,
+  isSoundEnabled: true,
+  isMusicEnabled: true,
 });
 
 export function updateSettings(changes) {

@@ -29,5 +29,7 @@ export const layout = StyleSheet.create({
     borderStyle: 'dashed',
     borderWidth: 1,
   },
+  minorAction: { flex: 2 },
+  majorAction: { flex: 3 },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -10,16 +10,11 @@ import {
   test,
 } from '../support/browser.js';
 import { attachPhoto } from '../support/browserPhotos.js';
-import {
-  addVenuePhoto,
-  createTestVenue,
-  openVenue,
-  startNewVenue,
-} from '../support/browserVenues.js';
+import { addVenuePhoto, openVenue, startNewVenue } from '../support/browserVenues.js';
 import { db } from '../support/db.js';
 import { createUniqueId } from '../support/testData.js';
 import { createTestPlayer } from '../support/testPlayers.js';
-import { moderateTestPhotos } from '../support/testVenues.js';
+import { createTestVenue, moderateTestPhotos } from '../support/testVenues.js';
 
 async function readVenuesNamed(name) {
   return (await db.collection('venues').where('name', '==', name).get()).docs.map((venue) =>

@@ -10,14 +10,13 @@ import {
 import { attachPhoto } from '../support/browserPhotos.js';
 import {
   addVenuePhoto,
-  createTestVenue,
   openVenue,
   openVenueFromList,
   startNewVenue,
 } from '../support/browserVenues.js';
 import { db } from '../support/db.js';
 import { captureState } from '../support/screenshots.js';
-import { moderateTestPhotos } from '../support/testVenues.js';
+import { createTestVenue, moderateTestPhotos } from '../support/testVenues.js';
 
 test('a demo venue', async ({ page }) => {
   await signInAsDemoPlayer(page);

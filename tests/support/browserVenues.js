@@ -1,14 +1,6 @@
 import { getDestination } from '../../functions/domain/index.js';
 import { expect, getButton, getControl, getSheet, getText, signInAsNewPlayer } from './browser.js';
 import { attachPhoto } from './browserPhotos.js';
-import { db, writeDocuments } from './db.js';
-import { buildVenue, createRandomPosition } from './testData.js';
-
-export async function createTestVenue(overrides) {
-  const venue = buildVenue(createRandomPosition(), overrides);
-  await writeDocuments(db, 'venues', [venue]);
-  return venue;
-}
 
 export async function openVenueFromList(page, venue) {
   await getButton(getControl(page, 'list', '附近清單'), new RegExp(venue.name)).click();

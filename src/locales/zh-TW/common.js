@@ -32,6 +32,9 @@ export const time = {
   monthDay: '{{month}}月{{day}}日',
   yearMonthDay: '{{year}}年{{month}}月{{day}}日',
   dateWithWeekday: '{{date}}（{{weekday}}）',
+  days: '{{dayCount}} 天',
+  hours: '{{hourCount}} 小時',
+  minutes: '{{minuteCount}} 分',
   weekdays: ['日', '一', '二', '三', '四', '五', '六'],
 };
 

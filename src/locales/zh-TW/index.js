@@ -1,4 +1,5 @@
 export * from './account';
+export * from './battle';
 export * from './collection';
 export * from './common';
 export * from './errors';

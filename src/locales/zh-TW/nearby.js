@@ -40,8 +40,6 @@ export const nearbyMap = {
   useRadar: '改用雷達',
   normalReviews: '{{reviewCount}} 人回報正常',
   approximatePosition: '地圖上是大概位置',
-  instantBattle: '即時對戰',
-  seatCount: '{{participantCount}}/{{maxPlayers}} 人',
   freeSeats: '還有 {{seatCount}} 個名額',
   full: '已額滿',
 };

@@ -8,6 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { ClientReason } from '../../lib/errors';
 import { colors, layout } from '../../theme';
+import { MyBattlesButton } from '../battle/myBattles/MyBattlesLinks';
 import { NearbyMapView } from './map/NearbyMapView';
 import { NearbyGroupSheet } from './NearbyGroupSheet';
 import { RadarView } from './radar/RadarView';
@@ -34,6 +35,9 @@ export function NearbyResults({ nearby, items, mode }) {
   const [groupItems, setGroupItems] = useState(null);
   const viewProps = { items, size, onOpenItem: openItem, onOpenGroup: setGroupItems };
 
+  // The radar places the button itself, under its list sheet.
+  const isRadarShown = items ? mode === 'RADAR' : nearby.isFetching && !nearby.error;
+
   function renderView() {
     const radarView = <RadarView {...viewProps} onRefresh={nearby.refetch} />;
     if (items) {
@@ -53,6 +57,7 @@ export function NearbyResults({ nearby, items, mode }) {
   return (
     <View style={layout.fill} onLayout={onLayout}>
       {size && renderView()}
+      {!isRadarShown && <MyBattlesButton isFloating />}
       {groupItems && (
         <NearbyGroupSheet
           items={groupItems}

@@ -13,6 +13,7 @@ import { useLocationAccess } from '../../queries/useLocationAccess';
 import { useNearby } from '../../queries/useNearby';
 import { useAccount } from '../../queries/useProfile';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { MyBattlesButton } from '../battle/myBattles/MyBattlesLinks';
 import { getNearbyBlocker } from './access/getNearbyBlocker';
 import { LocationBlocked } from './access/LocationBlocked';
 import { NearbyIntroduction } from './access/NearbyIntroduction';
@@ -82,7 +83,13 @@ export function NearbyScreen() {
 
   if (!blocker) return <NearbySearch isPrecise={locationAccess.isPrecise} />;
   return (
-    <Screen header={<TabHeader title={t('nearby.title')} subtitle={t('nearby.noPosition')} />}>
+    <Screen
+      header={
+        <TabHeader title={t('nearby.title')} subtitle={t('nearby.noPosition')}>
+          <MyBattlesButton />
+        </TabHeader>
+      }
+    >
       {renderBlocker()}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,9 @@ import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useMatchInvalidation } from '../../queries/useMatchInvalidation';
 import { useBadges, useHistory, useIsOwnPlayer, usePlayerStats } from '../../queries/usePlayer';
+import { useRefetchActiveQueries } from '../../queries/useRefetchActiveQueries';
 import { layout, spacing } from '../../theme';
+import { MyBattlesCard } from '../battle/myBattles/MyBattlesLinks';
 import { BadgeSection } from './badges/BadgeSection';
 import { CollectionPreview, OwnCollectionPreview } from './CollectionPreview';
 import { HeadToHeadCard } from './HeadToHeadCard';
@@ -22,7 +23,7 @@ import { HistoryRow } from './HistoryRow';
 import { ProfileHeader } from './ProfileHeader';
 import { GenerationStats } from './stats/GenerationStats';
 
-function Overview({ player, headerAction, children }) {
+function Overview({ player, headerAction }) {
   const { t } = useTranslation();
   const isOwn = useIsOwnPlayer(player.id);
   const stats = usePlayerStats(player.id);
@@ -32,8 +33,7 @@ function Overview({ player, headerAction, children }) {
   return (
     <View style={styles.overview}>
       <ProfileHeader player={player} statsList={statsList} isOwn={isOwn} action={headerAction} />
-      {children}
-      {!isOwn && <HeadToHeadCard opponent={player} />}
+      {isOwn ? <MyBattlesCard /> : <HeadToHeadCard opponent={player} />}
       {statsList ? (
         <GenerationStats player={player} statsList={statsList} isOwn={isOwn} />
       ) : (
@@ -52,10 +52,10 @@ function Overview({ player, headerAction, children }) {
   );
 }
 
-/** The page of any player, with `children` under the profile header. */
-export function PlayerPage({ player, headerAction, children }) {
+/** The page of any player, including the signed-in one. */
+export function PlayerPage({ player, headerAction }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const history = useHistory(player.id);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -71,14 +71,8 @@ export function PlayerPage({ player, headerAction, children }) {
       onEndReached={history.loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <PullToRefresh onRefresh={() => queryClient.refetchQueries({ type: 'active' })} />
-      }
-      ListHeaderComponent={
-        <Overview player={player} headerAction={headerAction}>
-          {children}
-        </Overview>
-      }
+      refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
+      ListHeaderComponent={<Overview player={player} headerAction={headerAction} />}
       ListEmptyComponent={
         history.data ? (
           <EmptyState

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useIsOwnPlayer, usePlayer } from '../../queries/usePlayer';
 import { colors } from '../../theme';
+import { InvitePlayerFooter } from '../battle/invitations/InvitePlayerFooter';
 import { PlayerPage } from './PlayerPage';
 import { SettingsButton } from './SettingsButton';
 
@@ -30,12 +31,17 @@ export function PlayerScreen({ route }) {
         />
       );
     }
-    return <PlayerPage player={player} />;
+    return (
+      <>
+        <PlayerPage player={player} />
+        {!isOwn && <InvitePlayerFooter invitee={player} />}
+      </>
+    );
   }
 
   return (
     <Screen
-      hasBottomInset
+      hasBottomInset={isOwn}
       header={<ScreenHeader title={t('player.title')} action={isOwn && <SettingsButton />} />}
     >
       {renderContent()}

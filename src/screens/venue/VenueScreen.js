@@ -3,13 +3,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Footer } from '../../components/Footer';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useRefetchActiveQueries } from '../../queries/useRefetchActiveQueries';
 import { useVenue } from '../../queries/useVenue';
 import { colors, layout, spacing } from '../../theme';
 import { VenueGallery } from './photos/VenueGallery';
+import { VenueBattles } from './VenueBattles';
 import { VenueHeading } from './VenueHeading';
 import { VenueReviews } from './VenueReviews';
 
@@ -17,6 +21,12 @@ export function VenueScreen({ navigation, route }) {
   const { t } = useTranslation();
   const venueQuery = useVenue(route.params.venueId);
   const venue = venueQuery.data;
+
+  const refetchActiveQueries = useRefetchActiveQueries();
+
+  function openBattleForm(type) {
+    navigation.navigate('CreateBattle', { venue, type });
+  }
 
   function renderContent() {
     if (venueQuery.isHidden) {
@@ -38,11 +48,32 @@ export function VenueScreen({ navigation, route }) {
     if (!venue)
       return <QueryState query={venueQuery} skeleton={<ListSkeleton heroHeight={168} />} />;
     return (
-      <ScrollView contentContainerStyle={styles.content}>
-        <VenueGallery venue={venue} />
-        <VenueHeading venue={venue} />
-        <VenueReviews venue={venue} />
-      </ScrollView>
+      <>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          refreshControl={<PullToRefresh onRefresh={refetchActiveQueries} />}
+        >
+          <VenueGallery venue={venue} />
+          <VenueHeading venue={venue} />
+          <VenueReviews venue={venue} />
+          <VenueBattles venueId={venue.id} />
+        </ScrollView>
+        <Footer>
+          <Button
+            variant="secondary"
+            icon="calendar"
+            label={t('battle.types.SCHEDULED')}
+            onPress={() => openBattleForm('SCHEDULED')}
+            style={layout.fill}
+          />
+          <Button
+            icon="flash"
+            label={t('battle.startNow')}
+            onPress={() => openBattleForm('INSTANT')}
+            style={layout.fill}
+          />
+        </Footer>
+      </>
     );
   }
 

@@ -17,14 +17,14 @@ function BattleSummary({ battle }) {
   const { t } = useTranslation();
   const seatCount = battle.maxPlayers - battle.participantCount;
   const startTime =
-    battle.type === 'INSTANT' ? t('nearbyMap.instantBattle') : formatStartTime(battle.startAt);
+    battle.type === 'INSTANT' ? t('battle.types.INSTANT') : formatStartTime(battle.startAt);
   return (
     <>
       <Divider />
       <View style={styles.battle}>
         <GenerationTag generation={battle.generation} />
         <Text variant="control" style={layout.fill}>
-          {joinDetails(startTime, t('nearbyMap.seatCount', battle))}
+          {joinDetails(startTime, t('battle.seatCount', battle))}
         </Text>
         <Text variant="tag" color={seatCount > 0 ? colors.accent : colors.foregroundTertiary}>
           {seatCount > 0 ? t('nearbyMap.freeSeats', { seatCount }) : t('nearbyMap.full')}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { PullToRefresh } from '../../../components/PullToRefresh';
 import { spacing } from '../../../theme';
+import { MyBattlesButton } from '../../battle/myBattles/MyBattlesLinks';
 import { NearbyListSheet } from './NearbyListSheet';
 import { Radar } from './Radar';
 
@@ -34,6 +35,7 @@ export function RadarView({ items, size, onRefresh, onOpenItem, onOpenGroup }) {
       >
         <Radar size={radarSize} items={allItems} onMarkerPress={handleMarkerPress} />
       </ScrollView>
+      <MyBattlesButton isFloating />
       <NearbyListSheet
         items={items}
         collapsedHeight={Math.max(MIN_SHEET_HEIGHT, size.height - radarSize - spacing.lg)}

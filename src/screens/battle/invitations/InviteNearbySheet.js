@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { GenerationTag } from '../../../components/Tag';
+import { useLocationAccess } from '../../../queries/useLocationAccess';
+import { useNearby } from '../../../queries/useNearby';
+import { InviteButton } from './InviteButton';
+
+const MAX_CANDIDATE_COUNT = 30;
+
+/** Lists the nearest players for `battle`, with those who play its generation first. */
+export function InviteNearbySheet({ battle, onClose }) {
+  const { t } = useTranslation();
+  const nearby = useNearby({ isEnabled: useLocationAccess().data?.isGranted === true });
+  const hasGeneration = (player) => player.generations.includes(battle.generation);
+  const candidates = (nearby.data?.players ?? [])
+    .filter(({ id }) => !battle.participantIds.includes(id))
+    .sort((left, right) => hasGeneration(right) - hasGeneration(left))
+    .slice(0, MAX_CANDIDATE_COUNT);
+
+  return (
+    <Sheet title={t('invitations.inviteNearby')} onClose={onClose}>
+      <View>
+        {candidates.map((player) => (
+          <ListRow
+            key={player.id}
+            leading={<Avatar player={player} />}
+            title={player.nickname}
+            titleAccessory={
+              hasGeneration(player) && <GenerationTag generation={battle.generation} />
+            }
+            subtitle={t(`nearby.buckets.${player.distanceBucket}`)}
+            trailing={<InviteButton battleId={battle.id} invitee={player} />}
+          />
+        ))}
+        {candidates.length === 0 && (
+          <EmptyState
+            isInline
+            icon="radar"
+            title={t(nearby.isFetching ? 'nearby.searching' : 'invitations.noCandidates')}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

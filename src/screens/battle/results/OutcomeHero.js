@@ -1,0 +1,77 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { generationImages } from '../../../assets/artwork';
+import { Glow } from '../../../components/Glow';
+import { RollingNumber } from '../../../components/RollingNumber';
+import { SpinningTop } from '../../../components/SpinningTop';
+import { Stamp } from '../../../components/Stamp';
+import { Text } from '../../../components/Text';
+import { useSound } from '../../../hooks/useSound';
+import { formatNumber, formatPointChange } from '../../../lib/formatStats';
+import { playSuccessHaptic } from '../../../lib/haptics';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { colors, spacing } from '../../../theme';
+import { useRoom } from '../room/RoomContext';
+
+const RESULT_COLORS = { WIN: colors.accent, DRAW: colors.warning, LOSS: colors.venue };
+const SPIN_PERIOD_MS = 4000;
+
+/** Judged by all of the player's matches, including any past the pair cap. */
+function getResult({ matchResults }, playerId) {
+  const winCount = matchResults.filter(({ winnerId }) => winnerId === playerId).length;
+  const lossCount = matchResults.filter(({ loserId }) => loserId === playerId).length;
+  if (winCount === lossCount) return 'DRAW';
+  return winCount > lossCount ? 'WIN' : 'LOSS';
+}
+
+export function OutcomeHero({ outcome: { pointsBefore, pointsAfter } }) {
+  const { t } = useTranslation();
+  const { battle, playerId, hasJustEnded } = useRoom();
+  const { generation } = battle;
+  const result = getResult(battle, playerId);
+  const color = RESULT_COLORS[result];
+
+  const isSoundEnabled = useSettingsStore((state) => state.isSoundEnabled);
+  const shouldCelebrate = hasJustEnded && result === 'WIN';
+  const playVictory = useSound('victory', { isEnabled: isSoundEnabled && shouldCelebrate });
+  useEffect(() => {
+    if (!shouldCelebrate) return;
+    playVictory();
+    playSuccessHaptic();
+  }, [playVictory, shouldCelebrate]);
+
+  return (
+    <View style={styles.hero}>
+      <Glow color={color} opacity={0.3} style={styles.glow} />
+      <SpinningTop
+        image={generationImages[generation]}
+        size={116}
+        periodMs={SPIN_PERIOD_MS}
+        isSideView={generation === 'WOOD'}
+      />
+      <RollingNumber
+        text={formatPointChange(pointsAfter - pointsBefore)}
+        color={color}
+        fontSize={64}
+      />
+      <Text color={colors.foregroundSecondary}>
+        {t(`stats.pointsTitles.${generation}`)} {formatNumber(pointsBefore)} →{' '}
+        <Text variant="label">{formatNumber(pointsAfter)}</Text>
+      </Text>
+      <Stamp
+        label={t(`outcome.stamps.${result}`)}
+        color={color}
+        variant="heading"
+        style={styles.stamp}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  glow: { top: -spacing.sm, left: -spacing.gutter, right: -spacing.gutter, bottom: -spacing.xl },
+  stamp: { position: 'absolute', top: spacing.md, right: 0 },
+});

@@ -1,0 +1,63 @@
+import { getMatchesAwaitingPlayer } from '@gatuo/functions/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Footer } from '../../../components/Footer';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useConfirmMatchResults } from '../../../queries/useBattleActions';
+import { layout } from '../../../theme';
+import { DisputeSheet } from '../results/DisputeSheet';
+import { MatchList } from '../results/MatchList';
+import { RoomBody } from './RoomBody';
+import { RoomCard, RoomCountdown } from './RoomCard';
+import { useRoom } from './RoomContext';
+
+function ConfirmationActions({ battle, matches }) {
+  const { t } = useTranslation();
+  const confirm = useConfirmMatchResults(battle.id);
+  const disputeSheet = useDisclosure();
+  return (
+    <Footer>
+      <Button
+        variant="danger"
+        label={t('results.dispute')}
+        isDisabled={confirm.isPending}
+        onPress={disputeSheet.open}
+        style={layout.minorAction}
+      />
+      <Button
+        label={t(matches.length > 1 ? 'results.confirmAll' : 'results.confirmOne', {
+          matchCount: matches.length,
+        })}
+        isBusy={confirm.isPending}
+        onPress={() => confirm.mutate(matches)}
+        style={layout.majorAction}
+      />
+      {disputeSheet.isOpen && (
+        <DisputeSheet battle={battle} matches={matches} onClose={disputeSheet.close} />
+      )}
+    </Footer>
+  );
+}
+
+export function ConfirmationRoom() {
+  const { t } = useTranslation();
+  const { battle, playerId } = useRoom();
+  const ownMatches = getMatchesAwaitingPlayer(battle, playerId);
+  return (
+    <>
+      <RoomBody>
+        {/* Without the artwork, the results to confirm stay in view on a small phone. */}
+        <RoomCard hasArtwork={ownMatches.length === 0}>
+          <RoomCountdown label={t('room.untilAutoConfirm')} targetAt={battle.deadlineAt} />
+        </RoomCard>
+        <MatchList />
+      </RoomBody>
+      {ownMatches.length > 0 ? (
+        <ConfirmationActions battle={battle} matches={ownMatches} />
+      ) : (
+        <Footer note={t('results.waitingNote')} />
+      )}
+    </>
+  );
+}

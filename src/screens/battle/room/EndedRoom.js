@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { MatchList } from '../results/MatchList';
+import { OutcomeDetails } from '../results/OutcomeDetails';
+import { OutcomeHero } from '../results/OutcomeHero';
+import { EndedRoomActions } from './EndedRoomActions';
+import { ParticipantGrid } from './ParticipantGrid';
+import { RoomBody } from './RoomBody';
+import { RoomCard, RoomMessage } from './RoomCard';
+import { useRoom } from './RoomContext';
+
+function getMessageKey(battle, state) {
+  if (state === 'COMPLETED') return 'room.completedMessage';
+  if (state === 'DISPUTED') return 'room.disputedMessage';
+  if (state === 'CANCELLED') return `room.cancelMessages.${battle.cancelReason}`;
+  return battle.startedAt ? 'room.expiredAfterStart' : 'room.expiredBeforeStart';
+}
+
+/** A completed, disputed, cancelled or expired battle. */
+export function EndedRoom() {
+  const { t } = useTranslation();
+  const { battle, state, playerId } = useRoom();
+  const outcome = battle.outcomes?.[playerId];
+  return (
+    <>
+      <RoomBody>
+        {outcome ? (
+          <>
+            <OutcomeHero outcome={outcome} />
+            <OutcomeDetails outcome={outcome} />
+          </>
+        ) : (
+          <RoomCard>
+            <RoomMessage
+              title={t(`room.endedTitles.${state}`)}
+              message={t(getMessageKey(battle, state))}
+            />
+          </RoomCard>
+        )}
+        {battle.matchResults.length > 0 ? <MatchList /> : <ParticipantGrid />}
+      </RoomBody>
+      <EndedRoomActions />
+    </>
+  );
+}
