@@ -10,6 +10,7 @@ import { readIsolatedProjectIds } from '../support/isolatedProjects.js';
 // Firestore serves equality filters by merging single-field indexes. The report does not tell an
 // equality filter from an ascending order, so those queries are listed here.
 const EQUALITY_ONLY_QUERIES = [
+  'genStats: county ASCENDING, generation ASCENDING',
   'invitations: battleId ASCENDING, inviterId ASCENDING',
   'invitations: inviteeId ASCENDING, status ASCENDING',
   'matchRecords: isScored ASCENDING, loserId ASCENDING, winnerId ASCENDING',
