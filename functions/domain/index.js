@@ -13,6 +13,7 @@ export * from './nearby.js';
 export * from './players.js';
 export * from './rateLimits.js';
 export * from './region.js';
+export * from './safety.js';
 export * from './scoring.js';
 export * from './sessions.js';
 export * from './text.js';

@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { COUNTY_CODES } from './counties.js';
 import { booleanSchema, createEnumSchema, createNameSchema } from './fieldSchemas.js';
 import { mediaKeySchema } from './media.js';
+import { fromTaiwanTime, toTaiwanTime } from './time.js';
 
 export const NICKNAME_MIN_LENGTH = 2;
 export const NICKNAME_MAX_LENGTH = 16;
@@ -17,6 +18,12 @@ export function getNicknameKey(nickname) {
     .trim();
 }
 
+/** One calendar month later in Taiwan time, clamped to the month's last day. null for null. */
+export function getNextCountyChangeAt(countyChangedAtMs) {
+  if (countyChangedAtMs === null) return null;
+  return fromTaiwanTime(toTaiwanTime(countyChangedAtMs).add(1, 'month'));
+}
+
 export const nicknameSchema = createNameSchema({
   minLength: NICKNAME_MIN_LENGTH,
   maxLength: NICKNAME_MAX_LENGTH,
@@ -28,3 +35,11 @@ export const createPlayerProfileSchema = profileSchema.shape({
   avatarKey: mediaKeySchema.nullable(),
 });
 export const setDiscoverableSchema = object({ isDiscoverable: booleanSchema.required() });
+
+export const profileEditSchema = object({ nickname: nicknameSchema });
+// avatarKey must be present, so that omitting it cannot delete the avatar.
+export const updatePlayerProfileSchema = profileEditSchema.shape({
+  avatarKey: mediaKeySchema.nullable().defined(),
+});
+export const changeCountySchema = object({ county: countySchema });
+export const deletePlayerAccountSchema = object({});

@@ -11,6 +11,8 @@ export const RATE_LIMITS = Object.freeze({
   createVenue: [{ maxCalls: 10, windowMs: DAY_MS }],
   createBattle: [{ maxCalls: 30, windowMs: DAY_MS }],
   invitePlayer: [{ maxCalls: 20, windowMs: DAY_MS }],
+  updatePlayerProfile: [{ maxCalls: 10, windowMs: DAY_MS }],
+  reportContent: [{ maxCalls: 20, windowMs: DAY_MS }],
 });
 
 /**

@@ -12,6 +12,7 @@ export const PHOTO_REJECTION_REASONS = Object.freeze([
   'TOO_SMALL',
   'ASPECT_RATIO',
   'BLANK',
+  'REPORTED',
 ]);
 
 const MIN_SHORT_EDGE_PIXELS = 320;
