@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. playerLocations, nicknames, rateLimits, venueCreators,
-// media and mediaFiles have no rule because only the server uses them.
+// incomingBlocks, reports, media and mediaFiles have no rule because only the server uses them.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedInAs(playerId) {
@@ -22,9 +22,11 @@ service cloud.firestore {
       allow get: if isSignedInAs(playerId);
     }
 
-    // Readable after revocation, which is how a device learns of it.
+    // Readable after revocation, which is how a device learns of it. A missing session means
+    // that the account is deleted.
     match /sessions/{sessionId} {
-      allow get: if isSignedInAs(resource.data.playerId);
+      allow get: if request.auth != null
+        && (resource == null || isSignedInAs(resource.data.playerId));
     }
 
     match /players/{playerId} {

@@ -1,13 +1,20 @@
 import { initializeApp } from 'firebase-admin/app';
+import { DELETION_TIMEOUT_MS } from './accountDeletion/deletePlayerAccount.js';
+import * as accountDeletion from './accountDeletion/index.js';
 import * as battles from './battles/index.js';
 import * as domain from './domain/index.js';
-import { requireGoogleSignIn, requireSession } from './lib/authorization.js';
+import {
+  requireGoogleSignIn,
+  requireSession,
+  requireSessionOrDeletion,
+} from './lib/authorization.js';
 import { createCallable } from './lib/createCallable.js';
 import { createScheduledFunction } from './lib/createScheduledFunction.js';
 import { createWriteTrigger } from './lib/createWriteTrigger.js';
 import { createMediaEndpoint } from './media/createMediaEndpoint.js';
 import * as nearby from './nearby/index.js';
 import * as players from './players/index.js';
+import * as safety from './safety/index.js';
 import { SCHEDULED_JOBS } from './scheduledJobs.js';
 import * as sessions from './sessions/index.js';
 import * as stats from './stats/index.js';
@@ -36,6 +43,21 @@ export const setDiscoverable = createCallable(
   players.setDiscoverable,
   domain.setDiscoverableSchema,
 );
+export const updatePlayerProfile = createCallable(
+  players.updatePlayerProfile,
+  domain.updatePlayerProfileSchema,
+);
+export const changeCounty = createCallable(players.changeCounty, domain.changeCountySchema);
+export const deletePlayerAccount = createCallable(
+  accountDeletion.deletePlayerAccount,
+  domain.deletePlayerAccountSchema,
+  requireSessionOrDeletion,
+  { timeoutSeconds: DELETION_TIMEOUT_MS / domain.SECOND_MS },
+);
+
+export const blockPlayer = createCallable(safety.blockPlayer, domain.blockActionSchema);
+export const unblockPlayer = createCallable(safety.unblockPlayer, domain.blockActionSchema);
+export const reportContent = createCallable(safety.reportContent, domain.reportContentSchema);
 
 export const searchNearby = createCallable(nearby.searchNearby, domain.searchNearbySchema);
 
@@ -92,3 +114,6 @@ export const hideVenues = createScheduledFunction(SCHEDULED_JOBS.hideVenues);
 export const moderateVenuePhotos = createScheduledFunction(SCHEDULED_JOBS.moderateVenuePhotos);
 export const expireBattles = createScheduledFunction(SCHEDULED_JOBS.expireBattles);
 export const autoConfirmResults = createScheduledFunction(SCHEDULED_JOBS.autoConfirmResults);
+export const finishAccountDeletions = createScheduledFunction(
+  SCHEDULED_JOBS.finishAccountDeletions,
+);

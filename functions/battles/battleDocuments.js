@@ -1,4 +1,6 @@
 import { DomainError, getBattleRefusal, Reason } from '../domain/index.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
+import { readBlockedIds } from '../safety/blockDocuments.js';
 
 export const getBattleRef = (db, battleId) => db.doc(`battles/${battleId}`);
 export const getInvitationRef = (db, battleId, inviteeId) =>
@@ -16,13 +18,20 @@ export function getOpenBattlesQuery({ db, nowMs }, field, value) {
     .orderBy('deadlineAt');
 }
 
+const createNotFoundError = (battleId) =>
+  new DomainError(Reason.BATTLE_NOT_FOUND, `battles/${battleId} does not exist.`);
+
 /** Returns the battle with its `id`, or throws BATTLE_NOT_FOUND. */
 export async function readBattle({ db, transaction }, battleId) {
   const snapshot = await transaction.get(getBattleRef(db, battleId));
-  if (!snapshot.exists) {
-    throw new DomainError(Reason.BATTLE_NOT_FOUND, `${snapshot.ref.path} does not exist.`);
-  }
+  if (!snapshot.exists) throw createNotFoundError(battleId);
   return toBattle(snapshot);
+}
+
+/** Throws the error of a missing battle, so that the caller does not learn of a block. */
+export async function assertHostNotBlocked(context, { id, hostId }) {
+  const blockedIds = await readBlockedIds(context, context.playerId);
+  if (blockedIds.includes(hostId)) throw createNotFoundError(id);
 }
 
 export function updateBattle({ db, transaction }, { id }, changes) {
@@ -31,10 +40,9 @@ export function updateBattle({ db, transaction }, { id }, changes) {
 
 /** Calls `operation(context, battle)` in a transaction. `context` is `caller` plus `transaction`. */
 export function runBattleTransaction(caller, battleId, operation) {
-  return caller.db.runTransaction(async (transaction) => {
-    const context = { ...caller, transaction };
-    return operation(context, await readBattle(context, battleId));
-  });
+  return runCallerTransaction(caller, async (context) =>
+    operation(context, await readBattle(context, battleId)),
+  );
 }
 
 export function assertActionAllowed(context, action, battle) {

@@ -9,8 +9,10 @@ import {
   Reason,
 } from '../domain/index.js';
 import { recordRateLimitedCall } from '../lib/enforceRateLimit.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { readActiveVenue } from '../venues/venueDocuments.js';
 import {
+  assertHostNotBlocked,
   getBattleRef,
   getOpenBattlesQuery,
   readBattle,
@@ -44,7 +46,10 @@ async function joinRematch(context, { rematchBattleId }) {
   if (!rematchBattleId) return null;
   const rematch = await readBattle(context, rematchBattleId);
   const refusal = getBattleRefusal('JOIN', rematch, context);
-  if (!refusal) return takeSeat(context, rematch);
+  if (!refusal) {
+    await assertHostNotBlocked(context, rematch);
+    return takeSeat(context, rematch);
+  }
   return refusal === Reason.ALREADY_JOINED && isActive(rematch, context.nowMs) ? rematch : null;
 }
 
@@ -97,11 +102,11 @@ async function openBattle(context, input) {
  * Returns the battle with its `id`. A retry by the host returns it and is not rate limited. With
  * `previousBattleId`, the result can be another participant's rematch, whose id is not `battleId`.
  */
-export function createBattle({ db, playerId, nowMs }, input) {
+export function createBattle(caller, input) {
   const { battleId, previousBattleId } = input;
 
-  return db.runTransaction(async (transaction) => {
-    const context = { db, transaction, playerId, nowMs };
+  return runCallerTransaction(caller, async (context) => {
+    const { db, transaction, playerId } = context;
     const storedBattle = await transaction.get(getBattleRef(db, battleId));
     if (storedBattle.get('hostId') === playerId) return toBattle(storedBattle);
     if (storedBattle.exists) {

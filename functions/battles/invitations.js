@@ -7,10 +7,14 @@ import {
   Reason,
 } from '../domain/index.js';
 import { recordRateLimitedCall } from '../lib/enforceRateLimit.js';
+import { readBlockedIds } from '../safety/blockDocuments.js';
 import { assertActionAllowed, getInvitationRef, runBattleTransaction } from './battleDocuments.js';
 
-/** One refusal for every cause, so that it does not tell a hidden player from a distant one. */
-async function assertInviteeNearby({ db, transaction, nowMs }, battle, inviteeId) {
+/** One refusal for every cause, so that it does not reveal a block or a hidden player. */
+async function assertInviteeNearby(context, battle, inviteeId) {
+  const { db, transaction, playerId, nowMs } = context;
+  const blockedIds = await readBlockedIds(context, inviteeId);
+  const isBlocked = blockedIds.includes(playerId) || blockedIds.includes(battle.hostId);
   const location = (await transaction.get(db.doc(`playerLocations/${inviteeId}`))).data();
   const isNearby =
     location?.locationUpdatedAt >= nowMs - POSITION_MAX_AGE_MS &&
@@ -18,7 +22,7 @@ async function assertInviteeNearby({ db, transaction, nowMs }, battle, inviteeId
       { lat: battle.venueLat, lng: battle.venueLng },
       { lat: location.fuzzLat, lng: location.fuzzLng },
     ) <= MAX_INVITEE_DISTANCE_METERS;
-  if (!isNearby) {
+  if (isBlocked || !isNearby) {
     throw new DomainError(
       Reason.PLAYER_NOT_NEARBY,
       `inviteeId has no current position within ${MAX_INVITEE_DISTANCE_METERS} m of the venue.`,

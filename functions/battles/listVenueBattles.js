@@ -1,4 +1,5 @@
-import { MAX_LISTED_VENUE_BATTLES } from '../domain/index.js';
+import { isBattleVisible, MAX_LISTED_VENUE_BATTLES } from '../domain/index.js';
+import { readBlockedIds } from '../safety/blockDocuments.js';
 import { getOpenBattlesQuery, toBattle } from './battleDocuments.js';
 
 async function readParticipants(db, participantIds) {
@@ -18,10 +19,16 @@ async function toListedBattle(db, battle) {
   return { id, type, generation, startAt, deadlineAt, maxPlayers, hostId, participants };
 }
 
-export async function listVenueBattles({ db, nowMs }, { venueId }) {
-  const { docs } = await getOpenBattlesQuery({ db, nowMs }, 'venueId', venueId)
-    .limit(MAX_LISTED_VENUE_BATTLES)
-    .get();
-  const battles = await Promise.all(docs.map((snapshot) => toListedBattle(db, toBattle(snapshot))));
+export async function listVenueBattles({ db, playerId, nowMs }, { venueId }) {
+  const [{ docs }, blockedIds] = await Promise.all([
+    getOpenBattlesQuery({ db, nowMs }, 'venueId', venueId).limit(MAX_LISTED_VENUE_BATTLES).get(),
+    readBlockedIds({ db }, playerId),
+  ]);
+  const battles = await Promise.all(
+    docs
+      .map(toBattle)
+      .filter((battle) => isBattleVisible(battle, { playerId, blockedIds }))
+      .map((battle) => toListedBattle(db, battle)),
+  );
   return { battles };
 }

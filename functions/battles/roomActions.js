@@ -1,12 +1,17 @@
 // Each action first returns if its effect is already stored, so that a retry succeeds.
 import { getStartChanges } from '../domain/index.js';
-import { assertActionAllowed, runBattleTransaction } from './battleDocuments.js';
+import {
+  assertActionAllowed,
+  assertHostNotBlocked,
+  runBattleTransaction,
+} from './battleDocuments.js';
 import { cancelBattles, closeBattles } from './closeBattles.js';
 import { freeSeat, takeSeat } from './seats.js';
 
 export function joinBattle(caller, { battleId }) {
   return runBattleTransaction(caller, battleId, async (context, battle) => {
     if (battle.participantIds.includes(caller.playerId)) return;
+    await assertHostNotBlocked(context, battle);
     assertActionAllowed(context, 'JOIN', battle);
     await takeSeat(context, battle);
   });

@@ -1,4 +1,5 @@
 import { DomainError, Reason } from '../domain/index.js';
+import { isDeletionStarted } from './runCallerTransaction.js';
 
 // Each function checks the caller's ID token and returns fields for the operation's context.
 
@@ -33,4 +34,11 @@ export async function requireProfile(db, token) {
     throw new DomainError(Reason.PROFILE_REQUIRED, `players/${token.uid} does not exist.`);
   }
   return caller;
+}
+
+/** A deletion revokes the session, so its retry is accepted with any session of the account. */
+export async function requireSessionOrDeletion(db, token) {
+  const account = await db.doc(`accounts/${token.uid}`).get();
+  const isRetry = token.sessionId && (!account.exists || isDeletionStarted(account.data()));
+  return isRetry ? {} : requireSession(db, token);
 }

@@ -8,10 +8,11 @@ import { toHttpsError } from './toHttpsError.js';
 
 /**
  * Turns `operation(context, input)` into a callable. `context` is `{ db, auth, playerId, nowMs }`
- * plus what `authorize` has read: by default `{ sessionId, account, player }`.
+ * plus what `authorize` has read: by default `{ sessionId, account, player }`. `options` are
+ * those of `onCall`.
  */
-export function createCallable(operation, schema, authorize = requireProfile) {
-  return onCall({ region: FUNCTIONS_REGION }, async (request) => {
+export function createCallable(operation, schema, authorize = requireProfile, options = {}) {
+  return onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
     try {
       if (!request.auth) {
         throw new DomainError(Reason.UNAUTHENTICATED, 'The request has no ID token.');

@@ -1,4 +1,5 @@
 import { addCallTime } from '../domain/index.js';
+import { runCallerTransaction } from './runCallerTransaction.js';
 
 /**
  * Records one call of `action`, a key of RATE_LIMITS, or throws RATE_LIMITED. It reads and then
@@ -12,8 +13,6 @@ export async function recordRateLimitedCall({ db, transaction, playerId, nowMs }
 }
 
 /** Runs `recordRateLimitedCall` in a transaction of its own. */
-export async function enforceRateLimit({ db, playerId, nowMs }, action) {
-  await db.runTransaction((transaction) =>
-    recordRateLimitedCall({ db, transaction, playerId, nowMs }, action),
-  );
+export async function enforceRateLimit(caller, action) {
+  await runCallerTransaction(caller, (context) => recordRateLimitedCall(context, action));
 }

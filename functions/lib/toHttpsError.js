@@ -13,6 +13,7 @@ const CODES_BY_REASON = {
   [Reason.MEDIA_NOT_FOUND]: 'not-found',
   [Reason.VENUE_NOT_FOUND]: 'not-found',
   [Reason.BATTLE_NOT_FOUND]: 'not-found',
+  [Reason.PLAYER_NOT_FOUND]: 'not-found',
   [Reason.NOT_HOST]: 'permission-denied',
   [Reason.NOT_PARTICIPANT]: 'permission-denied',
   [Reason.NOT_CONFIRMER]: 'permission-denied',

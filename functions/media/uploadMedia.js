@@ -1,11 +1,13 @@
 import { UNREFERENCED_MEDIA_MAX_AGE_MS } from '../domain/index.js';
 import { enforceRateLimit } from '../lib/enforceRateLimit.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { encodePhoto } from './encodePhoto.js';
 import { getMediaFileRef, getMediaRef, MEDIA_SIZES } from './mediaDocuments.js';
 import { assertMediaOwner } from './mediaReferences.js';
 
 /** A retry by the owner keeps the stored bytes, renews the expiry and is not rate limited. */
-export async function uploadMedia({ db, playerId, nowMs }, { key, bytes }) {
+export async function uploadMedia(caller, { key, bytes }) {
+  const { db, playerId, nowMs } = caller;
   const mediaRef = getMediaRef(db, key);
   const expiresAt = nowMs + UNREFERENCED_MEDIA_MAX_AGE_MS;
 
@@ -18,10 +20,10 @@ export async function uploadMedia({ db, playerId, nowMs }, { key, bytes }) {
   }
 
   if (await db.runTransaction(renewIfStored)) return;
-  await enforceRateLimit({ db, playerId, nowMs }, 'uploadMedia');
+  await enforceRateLimit(caller, 'uploadMedia');
   const { width, height, files } = await encodePhoto(bytes);
 
-  await db.runTransaction(async (transaction) => {
+  await runCallerTransaction(caller, async ({ transaction }) => {
     // A concurrent request may have stored the key during encoding.
     if (await renewIfStored(transaction)) return;
     transaction.create(mediaRef, {

@@ -1,14 +1,15 @@
 import { getDistanceBucket, POSITION_MAX_AGE_MS } from '../domain/index.js';
 import { findNearest } from './findNearest.js';
 
-export async function findNearbyPlayers({ db, playerId, nowMs }, center) {
+export async function findNearbyPlayers({ db, playerId, nowMs, blockedIds = [] }, center) {
   const query = db
     .collection('playerLocations')
     .where('locationUpdatedAt', '>=', nowMs - POSITION_MAX_AGE_MS)
     .orderBy('fuzzLat')
     .orderBy('fuzzLng')
     .orderBy('locationUpdatedAt');
-  const source = { query, latField: 'fuzzLat', lngField: 'fuzzLng', excludedId: playerId };
+  const excludedIds = [playerId, ...blockedIds];
+  const source = { query, latField: 'fuzzLat', lngField: 'fuzzLng', excludedIds };
   const { results, isTruncated } = await findNearest(source, center);
   return { players: results.map(toNearbyPlayer), isTruncated };
 }

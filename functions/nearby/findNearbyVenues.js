@@ -1,8 +1,13 @@
-import { getBoundingBox, MAX_NEARBY_BATTLES, NEARBY_RADIUS_METERS } from '../domain/index.js';
+import {
+  getBoundingBox,
+  isBattleVisible,
+  MAX_NEARBY_BATTLES,
+  NEARBY_RADIUS_METERS,
+} from '../domain/index.js';
 import { readInBoxes } from './boxQueries.js';
 import { findNearest } from './findNearest.js';
 
-export async function findNearbyVenues({ db, nowMs }, center) {
+export async function findNearbyVenues({ db, playerId, nowMs, blockedIds = [] }, center) {
   const query = db
     .collection('venues')
     .where('status', '==', 'ACTIVE')
@@ -12,8 +17,11 @@ export async function findNearbyVenues({ db, nowMs }, center) {
     findNearest({ query, latField: 'lat', lngField: 'lng' }, center),
     findOpenBattles({ db, nowMs }, center),
   ]);
+  const visibleBattles = battles.filter((battle) =>
+    isBattleVisible(battle, { playerId, blockedIds }),
+  );
   return {
-    venues: results.map((venue) => toNearbyVenue(venue, battles)),
+    venues: results.map((venue) => toNearbyVenue(venue, visibleBattles)),
     isTruncated: isTruncated || battles.length === MAX_NEARBY_BATTLES,
   };
 }

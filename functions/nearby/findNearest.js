@@ -12,7 +12,7 @@ export const BOX_READ_LIMIT = 280;
 export const SIDE_READ_LIMIT = 100;
 
 /**
- * Returns the documents of `source` (`{ query, latField, lngField, excludedId? }`) nearest to
+ * Returns the documents of `source` (`{ query, latField, lngField, excludedIds? }`) nearest to
  * `center`, in ascending `distanceMeters`. A dense area narrows the radius, and nothing inside that
  * radius is omitted. If the radius ends at a cluster that exceeds the read limits, the members that
  * were read fill the result.
@@ -52,10 +52,10 @@ async function readWithinLimit(source, { getBoxes, minRadius, maxRadius, limit }
   return { radius, documents: await readInBoxes(source, getBoxes(radius), limit) };
 }
 
-function sortByDistance({ latField, lngField, excludedId }, center, documents) {
+function sortByDistance({ latField, lngField, excludedIds = [] }, center, documents) {
   // Side boxes can overlap.
   const documentsById = new Map(documents.map((document) => [document.id, document]));
-  documentsById.delete(excludedId);
+  for (const id of excludedIds) documentsById.delete(id);
   return [...documentsById.values()]
     .map((document) => ({
       ...document,

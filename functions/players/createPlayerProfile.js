@@ -1,17 +1,17 @@
 import { DomainError, Reason } from '../domain/index.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { writeReference } from '../media/mediaDocuments.js';
 import { assertMediaAvailable } from '../media/mediaReferences.js';
 import { getNicknameRef } from './getNicknameRef.js';
+import { assertNicknameAvailable } from './profileDocuments.js';
 
 /** A retry with the same nickname returns the stored player and changes nothing. */
-export async function createPlayerProfile(
-  { db, playerId, nowMs },
-  { nickname, county, avatarKey = null },
-) {
+export async function createPlayerProfile(caller, { nickname, county, avatarKey = null }) {
+  const { db, playerId, nowMs } = caller;
   const playerRef = db.doc(`players/${playerId}`);
   const nicknameRef = getNicknameRef(db, nickname);
 
-  return db.runTransaction(async (transaction) => {
+  return runCallerTransaction(caller, async ({ transaction }) => {
     const [storedPlayer, reservation] = await transaction.getAll(playerRef, nicknameRef);
     if (reservation.get('playerId') === playerId) {
       return { id: playerId, ...storedPlayer.data() };
@@ -22,12 +22,7 @@ export async function createPlayerProfile(
         `${playerRef.path} exists with another nickname.`,
       );
     }
-    if (reservation.exists) {
-      throw new DomainError(
-        Reason.NICKNAME_TAKEN,
-        `nickname "${nickname}" belongs to another player.`,
-      );
-    }
+    assertNicknameAvailable(reservation, nickname);
     if (avatarKey) {
       await assertMediaAvailable({ db, transaction, playerId }, avatarKey);
       writeReference({ db, transaction }, avatarKey, playerRef.path);

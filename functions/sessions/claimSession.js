@@ -1,5 +1,14 @@
-import { ClaimStatus } from '../domain/index.js';
+import { ClaimStatus, DomainError, Reason } from '../domain/index.js';
+import { isDeletionStarted } from '../lib/runCallerTransaction.js';
 import { createAccountDocument } from './createAccountDocument.js';
+
+/** An ID token stays valid for up to an hour after its user is deleted. */
+async function assertUserExists(auth, playerId) {
+  const { users } = await auth.getUsers([{ uid: playerId }]);
+  if (users.length === 0) {
+    throw new DomainError(Reason.UNAUTHENTICATED, "The ID token's user is deleted.");
+  }
+}
 
 export async function claimSession(
   { db, auth, playerId, nowMs },
@@ -12,7 +21,16 @@ export async function claimSession(
   const customToken = await auth.createCustomToken(playerId, { sessionId });
 
   return db.runTransaction(async (transaction) => {
-    const account = (await transaction.get(accountRef)).data() ?? createAccountDocument();
+    const storedAccount = await transaction.get(accountRef);
+    // A deletion removes the Auth user before the account, so one of these two checks detects it.
+    if (!storedAccount.exists) await assertUserExists(auth, playerId);
+    const account = storedAccount.data() ?? createAccountDocument();
+    if (isDeletionStarted(account)) {
+      throw new DomainError(
+        Reason.ACCOUNT_DELETION_IN_PROGRESS,
+        `${accountRef.path} is being deleted.`,
+      );
+    }
     if (account.activeSessionId) {
       if (account.activeDeviceId !== deviceId && !shouldRevokeActiveSession) {
         return { status: ClaimStatus.ACTIVE_ON_OTHER_DEVICE };

@@ -4,6 +4,7 @@ import {
   MAX_VENUE_PHOTOS_PER_PLAYER,
   Reason,
 } from '../domain/index.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { assertMediaAvailable } from '../media/mediaReferences.js';
 import { readActiveVenue, writePendingPhoto } from './venueDocuments.js';
 
@@ -18,9 +19,9 @@ function assertBelowLimit(photos, maxCount, scope) {
 }
 
 /** Submits an uploaded photo for moderation. A retry changes nothing. */
-export async function addVenuePhoto({ db, playerId, nowMs }, { venueId, photoKey }) {
-  await db.runTransaction(async (transaction) => {
-    const context = { db, transaction, playerId, nowMs };
+export async function addVenuePhoto(caller, { venueId, photoKey }) {
+  await runCallerTransaction(caller, async (context) => {
+    const { db, transaction, playerId } = context;
     const { docs } = await transaction.get(
       db.collection('venuePhotos').where('venueId', '==', venueId),
     );

@@ -6,6 +6,7 @@ import {
   VERDICTS,
 } from '../domain/index.js';
 import { recordRateLimitedCall } from '../lib/enforceRateLimit.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { assertMediaAvailable } from '../media/mediaReferences.js';
 import { getVenueCreatorRef, getVenueRef, writePendingPhoto } from './venueDocuments.js';
 
@@ -21,13 +22,14 @@ function assertWithinRange({ lat, lng, playerLat, playerLng }) {
 }
 
 /** Returns the venue with its `id`. A retry by the creator returns it and is not rate limited. */
-export async function createVenue({ db, playerId, nowMs }, input) {
+export async function createVenue(caller, input) {
+  const { db, playerId, nowMs } = caller;
   const { venueId, name, lat, lng, photoKey } = input;
   const venueRef = getVenueRef(db, venueId);
   const creatorRef = getVenueCreatorRef(db, venueId);
 
-  return db.runTransaction(async (transaction) => {
-    const context = { db, transaction, playerId, nowMs };
+  return runCallerTransaction(caller, async (context) => {
+    const { transaction } = context;
     const [storedVenue, creator] = await transaction.getAll(venueRef, creatorRef);
     if (creator.get('creatorId') === playerId) return { id: venueId, ...storedVenue.data() };
     if (storedVenue.exists) {

@@ -1,5 +1,6 @@
-import { DomainError, Reason, replaceVerdict } from '../domain/index.js';
-import { awardBadges, readPlayerProgress } from '../stats/index.js';
+import { replaceVerdict } from '../domain/index.js';
+import { readCallerProgress } from '../players/profileDocuments.js';
+import { awardBadges } from '../stats/index.js';
 import { applyHidingRule } from './applyHidingRule.js';
 import { getVenueRef, getVenueReviewRef, readActiveVenue } from './venueDocuments.js';
 
@@ -15,14 +16,11 @@ export async function reviewVenue({ db, playerId, nowMs }, { venueId, verdict })
   const reviewRef = getVenueReviewRef(db, venueId, playerId);
 
   await db.runTransaction(async (transaction) => {
-    const context = { db, transaction, nowMs };
+    const context = { db, transaction, playerId, nowMs };
     const [previousReview, progress] = await Promise.all([
       transaction.get(reviewRef),
-      readPlayerProgress(context, playerId),
+      readCallerProgress(context),
     ]);
-    if (!progress) {
-      throw new DomainError(Reason.PROFILE_REQUIRED, `players/${playerId} does not exist.`);
-    }
     const previousVerdict = previousReview.get('verdict');
     if (previousVerdict === verdict) return;
 

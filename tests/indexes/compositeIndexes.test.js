@@ -15,6 +15,7 @@ const EQUALITY_ONLY_QUERIES = [
   'invitations: inviteeId ASCENDING, status ASCENDING',
   'matchRecords: isScored ASCENDING, loserId ASCENDING, winnerId ASCENDING',
   'matchRecords: isScored ASCENDING, pairDayKey ASCENDING',
+  'reports: status ASCENDING, targetId ASCENDING',
   'tops: generation ASCENDING, ownerId ASCENDING',
   'tops: ownerId ASCENDING, pinned ASCENDING',
   'venuePhotos: uploaderId ASCENDING, venueId ASCENDING',

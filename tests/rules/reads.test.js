@@ -79,6 +79,10 @@ describe('sessions', () => {
     await assertFails(getDocument(other.active, path));
     await assertFails(getDocument(signedOut, path));
   });
+  test('allows only a signed-in client to get a missing session', async () => {
+    await assertSucceeds(getDocument(owner.revoked, 'sessions/missing'));
+    await assertFails(getDocument(signedOut, 'sessions/missing'));
+  });
   test('denies listing', () =>
     assertFails(listDocuments(owner.active, 'sessions', where('playerId', '==', owner.id))));
 });
@@ -88,6 +92,8 @@ for (const name of [
   'nicknames',
   'rateLimits',
   'venueCreators',
+  'incomingBlocks',
+  'reports',
   'media',
   'mediaFiles',
   'undeclaredCollection',

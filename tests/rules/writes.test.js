@@ -18,6 +18,8 @@ const SERVER_WRITTEN_COLLECTIONS = [
   'badges',
   'rateLimits',
   'venueCreators',
+  'incomingBlocks',
+  'reports',
   'media',
   'mediaFiles',
   'undeclaredCollection',

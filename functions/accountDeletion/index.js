@@ -1,0 +1,1 @@
+export { deletePlayerAccount, finishAccountDeletions } from './deletePlayerAccount.js';

@@ -1,0 +1,56 @@
+import { getBattleRef, getOpenBattlesQuery, toBattle } from '../battles/battleDocuments.js';
+import { freeSeat } from '../battles/seats.js';
+import { DomainError, MAX_BLOCKED_PLAYERS, Reason } from '../domain/index.js';
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
+import { assertOtherPlayer } from './assertOtherPlayer.js';
+import { deleteBlock, writeBlock } from './blockDocuments.js';
+
+/** Returns the pending invitations of `inviteeId` that `otherId` sent or whose battle they host. */
+async function readPendingInvitations({ db, transaction }, { inviteeId, otherId }) {
+  const { docs } = await transaction.get(
+    db
+      .collection('invitations')
+      .where('inviteeId', '==', inviteeId)
+      .where('status', '==', 'PENDING'),
+  );
+  const battles = await Promise.all(
+    docs.map((invitation) => transaction.get(getBattleRef(db, invitation.get('battleId')))),
+  );
+  return docs.filter((invitation, index) =>
+    [invitation.get('inviterId'), battles[index].get('hostId')].includes(otherId),
+  );
+}
+
+/** Changes nothing when `blockedId` is already blocked. */
+export function blockPlayer(caller, { playerId: blockedId }) {
+  return runCallerTransaction(caller, async (context) => {
+    const { db, transaction, playerId: blockerId } = context;
+    const { blockedPlayerIds } = (await transaction.get(db.doc(`accounts/${blockerId}`))).data();
+    if (blockedPlayerIds.includes(blockedId)) return;
+    await assertOtherPlayer(context, { targetId: blockedId, field: 'playerId' });
+    if (blockedPlayerIds.length >= MAX_BLOCKED_PLAYERS) {
+      throw new DomainError(
+        Reason.BLOCK_LIMIT_REACHED,
+        `blockedPlayerIds has reached the limit of ${MAX_BLOCKED_PLAYERS} entries.`,
+      );
+    }
+    const [hostedBattles, ...invitationLists] = await Promise.all([
+      transaction.get(getOpenBattlesQuery(context, 'hostId', blockerId)),
+      readPendingInvitations(context, { inviteeId: blockerId, otherId: blockedId }),
+      readPendingInvitations(context, { inviteeId: blockedId, otherId: blockerId }),
+    ]);
+
+    writeBlock(context, { blockerId, blockedId });
+    for (const { ref } of invitationLists.flat()) transaction.delete(ref);
+    for (const battle of hostedBattles.docs.map(toBattle)) {
+      if (battle.participantIds.includes(blockedId)) freeSeat(context, battle, blockedId);
+    }
+  });
+}
+
+/** Changes nothing when `blockedId` is not blocked. */
+export function unblockPlayer(caller, { playerId: blockedId }) {
+  return runCallerTransaction(caller, (context) =>
+    deleteBlock(context, { blockerId: caller.playerId, blockedId }),
+  );
+}

@@ -1,0 +1,2 @@
+export { blockPlayer, unblockPlayer } from './blockActions.js';
+export { reportContent } from './reportContent.js';
