@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { version } from '../../package.json';
 import { registerBrowserFonts } from './browserFonts';
 import { browserLocation, simulateSettingsVisit } from './browserLocation';
 import { BrowserMap } from './BrowserMap';
@@ -19,6 +20,7 @@ async function getDeviceId() {
 export const authPersistence = browserLocalPersistence;
 
 export const deviceServices = {
+  appVersion: version,
   getDeviceId,
   location: browserLocation,
   photoFiles: browserPhotoFiles,

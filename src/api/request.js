@@ -24,11 +24,11 @@ export function convertFirebaseError(error) {
 }
 
 /** Awaits a Firebase request, which the SDK may otherwise leave pending on a stalled connection. */
-export async function awaitRequest(request, timeoutMs = REQUEST_TIMEOUT_MS) {
+export async function awaitRequest(request) {
   try {
     return await pTimeout(request, {
-      milliseconds: timeoutMs,
-      message: new AppError(ClientReason.TIMEOUT, `No response within timeoutMs=${timeoutMs}`),
+      milliseconds: REQUEST_TIMEOUT_MS,
+      message: new AppError(ClientReason.TIMEOUT, `No response within ${REQUEST_TIMEOUT_MS} ms`),
     });
   } catch (error) {
     throw convertFirebaseError(error);
@@ -36,9 +36,9 @@ export async function awaitRequest(request, timeoutMs = REQUEST_TIMEOUT_MS) {
 }
 
 /** Returns `(firebase, input) => Promise<output>` for the Cloud Function `name`. */
-export function createCallable(name, timeoutMs) {
+export function createCallable(name) {
   return async ({ functions }, input = {}) => {
-    const response = await awaitRequest(httpsCallable(functions, name)(input), timeoutMs);
+    const response = await awaitRequest(httpsCallable(functions, name)(input));
     return response.data;
   };
 }

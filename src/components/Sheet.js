@@ -5,7 +5,8 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast } from '../store/toastStore';
-import { colors, layout, radius, spacing } from '../theme';
+import { colors, layout, radius, sizes, spacing } from '../theme';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 function Backdrop(backdropProps) {
@@ -33,6 +34,7 @@ export function SheetHandle() {
 
 /** A modal bottom sheet. It opens when mounted and closes when unmounted. */
 export function Sheet({ title, message, onClose, children }) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
@@ -64,7 +66,7 @@ export function Sheet({ title, message, onClose, children }) {
       accessibilityLabel={null}
       accessibilityRole={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.xl}
+      topInset={insets.top + sizes.button}
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -80,9 +82,19 @@ export function Sheet({ title, message, onClose, children }) {
           style={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={layout.stack}>
-            <Text role="heading" variant="subtitle">
-              {title}
-            </Text>
+            <View style={layout.row}>
+              <Text role="heading" variant="subtitle" style={layout.fill}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                iconSize={20}
+                color={colors.foregroundSecondary}
+                label={t('common.close')}
+                onPress={onClose}
+                style={styles.closeButton}
+              />
+            </View>
             {message && <Text color={colors.foregroundSecondary}>{message}</Text>}
           </View>
           {children}
@@ -102,6 +114,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     pointerEvents: 'none',
   },
+  closeButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -11,8 +11,11 @@ import { OwnTopScreen } from '../screens/collection/OwnTopScreen';
 import { PlayerCollectionScreen } from '../screens/collection/PlayerCollectionScreen';
 import { PlayerTopScreen } from '../screens/collection/PlayerTopScreen';
 import { TopFormScreen } from '../screens/collection/TopFormScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
 import { BadgeCelebration } from '../screens/player/badges/BadgeCelebration';
 import { PlayerScreen } from '../screens/player/PlayerScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { BlockedPlayersScreen } from '../screens/safety/BlockedPlayersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VenuePhotosScreen } from '../screens/venue/photos/VenuePhotosScreen';
 import { VenueScreen } from '../screens/venue/VenueScreen';
@@ -46,6 +49,9 @@ export function HomeNavigator() {
         <Stack.Screen name="Battle" component={BattleScreen} />
         <Stack.Screen name="MyBattles" component={MyBattlesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="BlockedPlayers" component={BlockedPlayersScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
       <OwnDataLoader />
       <BadgeCelebration />

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 
 import { QueryProvider } from '../queries/QueryProvider';
+import { LegalScreen } from '../screens/legal/LegalScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useSessionStore } from '../store/sessionStore';
 import { colors } from '../theme';
@@ -24,6 +25,7 @@ export function RootNavigator() {
           ) : (
             <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
               <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="Legal" component={LegalScreen} />
             </Stack.Navigator>
           )}
         </BottomSheetModalProvider>

@@ -24,6 +24,7 @@ export const queryKeys = {
   player: (playerId) => ['player', playerId],
   stats: (playerId) => ['stats', playerId],
   badges: (playerId) => ['badges', playerId],
+  blockedPlayers: (playerIds) => ['blockedPlayers', playerIds],
   matches: () => ['matches'],
   history: (playerId) => ['matches', 'history', playerId],
   headToHead: (opponentId) => ['matches', 'headToHead', opponentId],

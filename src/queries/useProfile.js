@@ -1,7 +1,13 @@
 import { Reason } from '@gatuo/functions/domain';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { createPlayerProfile, setDiscoverable, watchAccount } from '../api/playersApi';
+import {
+  changeCounty,
+  createPlayerProfile,
+  setDiscoverable,
+  updatePlayerProfile,
+  watchAccount,
+} from '../api/playersApi';
 import { PERSISTED_QUERY_OPTIONS } from './cachePersistence';
 import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
@@ -25,6 +31,17 @@ export function useCreateProfile() {
     inlineReasons: [Reason.NICKNAME_TAKEN],
     onSuccess: (player) => queryClient.setQueryData(queryKeys.player(player.id), player),
   });
+}
+
+export function useUpdateProfile() {
+  return usePhotoMutation(updatePlayerProfile, {
+    keyField: 'avatarKey',
+    inlineReasons: [Reason.NICKNAME_TAKEN],
+  });
+}
+
+export function useChangeCounty() {
+  return useOnlineMutation(changeCounty);
 }
 
 export function useSetDiscoverable({ onSaved } = {}) {

@@ -7,6 +7,7 @@ import { useServices } from '../services/ServicesContext';
 import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
 import { signOutLocally } from './signOutLocally';
+import { ACCOUNT_DELETED, useForgetDeletedAccount } from './useDeleteAccount';
 import { useLiveQuery } from './useLiveQuery';
 import { SESSION_ENDING_MUTATION_KEY } from './useSignOut';
 
@@ -22,10 +23,15 @@ export function useSessionGuard() {
     isEnabled: !isEndingOwnSession,
   });
 
+  // Only account deletion removes a session document.
+  const isAccountDeleted =
+    sessionDocument === null || sessionDocument?.revokedReason === ACCOUNT_DELETED;
   const isRevoked = sessionDocument?.revoked === true;
+  const forgetDeletedAccount = useForgetDeletedAccount();
   useEffect(() => {
-    if (isRevoked) signOutLocally(firebase, Reason.SESSION_REVOKED);
-  }, [firebase, isRevoked]);
+    if (isAccountDeleted) forgetDeletedAccount();
+    else if (isRevoked) signOutLocally(firebase, Reason.SESSION_REVOKED);
+  }, [firebase, forgetDeletedAccount, isAccountDeleted, isRevoked]);
 
   useEffect(
     () =>

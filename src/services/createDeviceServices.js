@@ -1,3 +1,4 @@
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { Linking } from 'react-native';
 
 import { getDeviceId } from './deviceId';
@@ -9,6 +10,7 @@ import { pickPhoto } from './photoPicker';
 /** The adapters that need a phone. */
 export function createDeviceServices({ mapboxAccessToken }) {
   return {
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
     getDeviceId,
     location,
     photoFiles,

@@ -1,6 +1,11 @@
 import { createPersistedStore } from './createPersistedStore';
 
-const SIGNED_OUT_STATE = { session: null, hasProfile: false, signOutReason: null };
+const SIGNED_OUT_STATE = {
+  session: null,
+  hasProfile: false,
+  hasReadSafetyNote: false,
+  signOutReason: null,
+};
 
 /**
  * Duplicates what Firebase Auth and the profile say, because both need the network at start and
@@ -15,6 +20,10 @@ export function storeSession(session) {
 
 export function markProfileCreated() {
   useSessionStore.setState({ hasProfile: true });
+}
+
+export function markSafetyNoteRead() {
+  useSessionStore.setState({ hasReadSafetyNote: true });
 }
 
 /** `signOutReason` selects the notice on the sign-in screen; null shows none. */

@@ -12,6 +12,7 @@ import {
   waitForCachedQuery,
 } from '../support/browser.js';
 import {
+  acceptSafetyNote,
   createInstantBattle,
   hostStartedBattle,
   joinFromVenue,
@@ -52,7 +53,7 @@ async function playUntilSubmitted(hostPage, guestPage, guestOptions) {
     profile: { county: BOARD.county },
     ...guestOptions,
   });
-  await joinFromVenue(guestPage);
+  await joinFromVenue(guestPage, { isFirstBattle: !guestOptions });
   await getButton(hostPage, '開始對戰').click();
   await recordWin(hostPage, guest);
   await submitResults(hostPage);
@@ -77,6 +78,7 @@ test.describe('on a device in GMT−11', () => {
     await getButton(page, '預約對戰').click();
     const startTime = await chooseStartTime(page, 60);
     await getButton(page, /^預約 /).click();
+    await acceptSafetyNote(page);
     await expect(getText(page, '招募中')).toBeVisible();
     await expect(
       getText(page, new RegExp(`${startTime.format('HH:mm')}（台灣時間）`)),
@@ -156,6 +158,7 @@ test('a battle action offline needs a connection and is not queued', async ({ pa
   await getButton(page, '立即開戰').click();
   await setOffline(page, true);
   await getButton(page, '開房等對手').click();
+  await acceptSafetyNote(page);
   await expect(getText(page, /需要網路連線/)).toBeVisible();
   await setOffline(page, false);
   await getButton(page, '返回').click();

@@ -7,7 +7,7 @@ import {
   signInAsNewPlayer,
   test,
 } from '../support/browser.js';
-import { createInstantBattle } from '../support/browserBattles.js';
+import { acceptSafetyNote, createInstantBattle } from '../support/browserBattles.js';
 import { openVenue } from '../support/browserVenues.js';
 import { createTestVenue } from '../support/testVenues.js';
 
@@ -29,10 +29,12 @@ test("an invitation from a player's page arrives live and can be accepted", asyn
   await getButton(page, '邀請對戰').click();
   await getButton(getSheet(page), venue.name).click();
   await getButton(page, '開房等對手').click();
+  await acceptSafetyNote(page);
 
   await expect(getText(inviteePage, `${host.nickname} 邀請你對戰`)).toBeVisible();
   await getButton(inviteePage, '查看').click();
   await getButton(inviteePage, '接受邀請').click();
+  await acceptSafetyNote(inviteePage);
 
   await expect(getText(page, '2/4 人')).toBeVisible();
 });

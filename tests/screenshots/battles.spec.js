@@ -110,7 +110,7 @@ test('creating and inviting', async ({ page }) => {
   await getButton(page, '開房等對手').click();
   await getButton(page, '邀請附近玩家').click();
   await captureState(page, 'invite-nearby');
-  await page.mouse.click(10, 10);
+  await getButton(page.getByRole('dialog'), '關閉').click();
   await getButton(page, '取消對戰').click();
   await captureState(page, 'room-cancel');
   await getButton(page.getByRole('dialog'), '取消對戰').click();

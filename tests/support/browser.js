@@ -92,9 +92,13 @@ export async function signInAsNewPlayer(page, { prepare, profile, ...scenario } 
   return player;
 }
 
-export async function openSignOutSheet(page) {
+export async function openSettings(page) {
   await openTab(page, '我的');
   await getButton(page, '設定').click();
+}
+
+export async function openSignOutSheet(page) {
+  await openSettings(page);
   await getButton(page, '登出').click();
 }
 

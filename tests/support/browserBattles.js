@@ -4,19 +4,25 @@ import { db } from './db.js';
 import { createTestPlayer } from './testPlayers.js';
 import { createTestVenue } from './testVenues.js';
 
+export function acceptSafetyNote(page) {
+  return getButton(getSheet(page, '第一次對戰前，先記住'), '我知道了').click();
+}
+
 /** Creates an instant BURST battle from the open venue page, and returns its id. */
 export async function createInstantBattle(page, { id: hostId }) {
   await getButton(page, '立即開戰').click();
   await getControl(page, 'radio', '爆烈').click();
   await getButton(page, '開房等對手').click();
+  await acceptSafetyNote(page);
   await expect(getButton(page, '取消對戰')).toBeVisible();
   const battles = await db.collection('battles').where('participantIds', 'array-contains', hostId).get();
   return battles.docs[0].id;
 }
 
-export async function joinFromVenue(page) {
+export async function joinFromVenue(page, { isFirstBattle }) {
   await getButton(page, /^即時對戰/).click();
   await getButton(page, '加入對戰').click();
+  if (isFirstBattle) await acceptSafetyNote(page);
   await expect(getButton(page, '退出對戰')).toBeVisible();
 }
 

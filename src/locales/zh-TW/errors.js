@@ -19,6 +19,11 @@ export const errors = {
   PROFILE_EXISTS: '這個帳號已經有玩家檔案了',
   NICKNAME_TAKEN: '這個暱稱已經有人使用，換一個試試',
 
+  COUNTY_LOCKED: '縣市每個月只能變更一次',
+  PLAYER_NOT_FOUND: '找不到這位玩家',
+  BLOCK_LIMIT_REACHED: '封鎖名單已滿，請先解除一些封鎖',
+  ACCOUNT_DELETION_IN_PROGRESS: '這個帳號正在刪除，請過幾分鐘再試',
+
   PIN_LIMIT_REACHED: '請先取消釘選一顆',
   NOT_OWNER: '這不是你的資料，無法變更',
   MEDIA_NOT_FOUND: '找不到這張照片，請重新選擇',

@@ -86,8 +86,3 @@ export const ranks = {
   emptyTitle: '冠軍的位置還空著',
   emptyMessage: '{{area}}還沒有人打過「{{generation}}」。',
 };
-
-export const settings = {
-  title: '設定',
-  accountSection: '帳號',
-};

@@ -32,6 +32,7 @@ export const venuePhotos = {
     UNREADABLE: '照片無法讀取',
     TOO_SMALL: '照片的解析度太低',
     ASPECT_RATIO: '照片太長或太寬',
+    REPORTED: '多位玩家檢舉',
     BLANK: '照片幾乎是一片空白',
   },
   submit: '送出照片',

@@ -91,6 +91,14 @@ export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
       await onRemoved(edit);
     },
 
+    async removeAllEdits() {
+      await loading;
+      const { edits, refusedEdits } = store.getState();
+      store.setState({ edits: [], refusedEdits: [] });
+      await AsyncStorage.removeItem(storageKey);
+      await Promise.all([...edits, ...refusedEdits].map(onRemoved));
+    },
+
     start() {
       isRunning = true;
       sendEdits();

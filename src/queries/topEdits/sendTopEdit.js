@@ -31,7 +31,7 @@ export async function sendTopEdit({ firebase, mediaStore, photoFiles }, sessionI
     if (error.reason !== ClientReason.PERMISSION_DENIED) throw error;
     // The rules give one error for a bad edit and for an ended session, which must keep the edit.
     const hasSessionEnded =
-      !isCurrentSession(sessionId) || (await fetchSession(firebase, sessionId)).revoked;
+      !isCurrentSession(sessionId) || (await fetchSession(firebase, sessionId))?.revoked !== false;
     throw hasSessionEnded ? createSessionError(sessionId) : error;
   }
 }

@@ -1,4 +1,4 @@
-import { profileSchema, Reason } from '@gatuo/functions/domain';
+import { profileSchema } from '@gatuo/functions/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { useCreateProfile } from '../../queries/useProfile';
 import { useSignOut } from '../../queries/useSignOut';
 import { colors } from '../../theme';
 import { AvatarField } from './AvatarField';
-import { NicknameField } from './NicknameField';
+import { NicknameField, showNicknameRefusal } from './NicknameField';
 
 function ProfileSetupForm() {
   const { t } = useTranslation();
@@ -28,9 +28,8 @@ function ProfileSetupForm() {
   });
   const county = useController({ control, name: 'county' });
 
-  function handleRefusal({ reason }) {
-    if (reason === Reason.NICKNAME_TAKEN)
-      setError('nickname', { type: reason }, { shouldFocus: true });
+  function saveProfile(profile) {
+    createProfile.mutate(profile, { onError: (error) => showNicknameRefusal(error, setError) });
   }
 
   return (
@@ -41,9 +40,7 @@ function ProfileSetupForm() {
       errorMessage={
         county.fieldState.error && t('validation.selection', { label: t('profile.county') })
       }
-      onSubmit={handleSubmit((profile) =>
-        createProfile.mutate(profile, { onError: handleRefusal }),
-      )}
+      onSubmit={handleSubmit(saveProfile)}
     >
       <Text color={colors.foregroundSecondary} align="center">
         {t('profile.setupMessage')}

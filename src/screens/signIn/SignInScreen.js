@@ -14,6 +14,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSignIn } from '../../queries/useSignIn';
 import { useSessionStore } from '../../store/sessionStore';
 import { colors, layout, spacing } from '../../theme';
+import { LegalLinks } from '../legal/LegalLinks';
 import { SignInArtwork } from './SignInArtwork';
 import { Wordmark } from './Wordmark';
 
@@ -59,6 +60,7 @@ export function SignInScreen() {
           <Caption style={layout.shrink}>{t('signIn.privacyNote')}</Caption>
         </View>
       </View>
+      <LegalLinks />
 
       {isActiveOnOtherDevice && (
         <ConfirmationSheet
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
   cornerGlow: { top: '40%', left: '35%', right: '-65%' },
   artworkArea: { flex: 4, alignItems: 'center', justifyContent: 'flex-end', marginTop: spacing.lg },
   pitch: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
-  actions: { gap: spacing.md, paddingBottom: spacing.lg },
+  actions: { gap: spacing.md },
   googleLogo: { width: 20, height: 20 },
   privacyNote: { ...layout.tightRow, justifyContent: 'center' },
 });

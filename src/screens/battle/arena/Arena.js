@@ -28,7 +28,7 @@ function OrbitingTop({ side, progress, impact, size, reach, ...topProps }) {
     return {
       transform: [
         { translateX: side * distance * Math.cos(angle) },
-        { translateY: side * distance * Math.sin(angle) * 0.42 },
+        { translateY: side * distance * Math.sin(angle) * 0.34 },
       ],
     };
   });
@@ -43,12 +43,12 @@ function OrbitingTop({ side, progress, impact, size, reach, ...topProps }) {
 export function Arena({ generation, impact }) {
   const window = useWindowDimensions();
   const width = window.width - 2 * spacing.gutter;
-  const height = Math.min(184, window.height * 0.22);
+  const height = Math.min(204, window.height * 0.24);
   const progress = useLoopProgress(ORBIT_PERIOD_MS);
   const topProps = {
     progress,
     impact,
-    size: height * 0.54,
+    size: height * 0.5,
     reach: width * 0.19,
     isSideView: generation === 'WOOD',
   };

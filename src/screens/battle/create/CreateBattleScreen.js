@@ -28,6 +28,7 @@ import { useCreateBattle } from '../../../queries/useBattleActions';
 import { useInvitePlayer } from '../../../queries/useInvitations';
 import { useOwnPlayer } from '../../../queries/usePlayer';
 import { useVenueLocation } from '../../../queries/useVenue';
+import { useSafetyNote } from '../../safety/useSafetyNote';
 import { StartTimeField } from './StartTimeField';
 import { getDefaultStartAt } from './startTimeOptions';
 
@@ -75,6 +76,8 @@ export function CreateBattleScreen({ navigation, route }) {
     createBattle.mutate(input, { onSuccess: openRoom });
   }
 
+  const { enterBattle, safetySheet } = useSafetyNote(submitBattle);
+
   return (
     <Screen header={<ScreenHeader title={t('createBattle.title')} />}>
       <Form
@@ -86,7 +89,7 @@ export function CreateBattleScreen({ navigation, route }) {
         isSubmitting={createBattle.isPending}
         isSubmitDisabled={Boolean(refusal)}
         errorMessage={refusal && getErrorMessage({ reason: refusal })}
-        onSubmit={submitBattle}
+        onSubmit={enterBattle}
       >
         <Card style={styles.venue}>
           <ListRow
@@ -118,6 +121,7 @@ export function CreateBattleScreen({ navigation, route }) {
         </Field>
         {!isScheduled && <IconLine icon="clock" text={t('createBattle.instantHint')} />}
       </Form>
+      {safetySheet}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { playTapHaptic } from '../../../lib/haptics';
 import { useRoomAction } from '../../../queries/useBattleActions';
 import { useDeclineInvitation, useReceivedInvitations } from '../../../queries/useInvitations';
 import { layout } from '../../../theme';
+import { useSafetyNote } from '../../safety/useSafetyNote';
 import { useRoom } from './RoomContext';
 
 /** Returns the props of a button for `action`, and a `note` that says why it is unavailable. */
@@ -75,6 +76,7 @@ function VisitorActions() {
   const { t } = useTranslation();
   const { battle, nowMs } = useRoom();
   const join = useActionButton('JOIN');
+  const { enterBattle, safetySheet } = useSafetyNote(join.buttonProps.onPress);
   const decline = useDeclineInvitation();
   const isInvited = useReceivedInvitations(nowMs).some(({ battleId }) => battleId === battle.id);
   return (
@@ -92,8 +94,10 @@ function VisitorActions() {
         icon="battle"
         label={t(isInvited ? 'invitations.accept' : 'room.join')}
         {...join.buttonProps}
+        onPress={enterBattle}
         style={layout.majorAction}
       />
+      {safetySheet}
     </Footer>
   );
 }

@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useVenue } from '../../../queries/useVenue';
 import { colors, layout, spacing } from '../../../theme';
+import { ReportPhotoButton } from '../../safety/ReportPhotoButton';
 import { PhotoStatusTag } from './PhotoStatusTag';
 import { RemovePhotoButton } from './RemovePhotoButton';
 import { useGalleryPhotos } from './useGalleryPhotos';
@@ -63,7 +64,8 @@ export function VenuePhotosScreen({ route }) {
     );
   }
 
-  const action = photo.isOwn && <RemovePhotoButton key={photo.key} photoKey={photo.key} />;
+  const ActionButton = photo.isOwn ? RemovePhotoButton : ReportPhotoButton;
+  const action = <ActionButton key={photo.key} photoKey={photo.key} />;
   return (
     <Screen
       hasBottomInset
