@@ -30,3 +30,12 @@ export async function writeDocuments(targetDb, collectionName, documents) {
 export async function readDocument(targetDb, path) {
   return (await targetDb.doc(path).get()).data();
 }
+
+/** Returns every document of every collection as `{ path, fields }`. */
+export async function readAllDocuments(targetDb) {
+  const collections = await targetDb.listCollections();
+  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
+  return snapshots.flatMap(({ docs }) =>
+    docs.map((doc) => ({ path: doc.ref.path, fields: doc.data() })),
+  );
+}
