@@ -22,14 +22,14 @@ const host = process.env.GATUO_DEV_HOST || LOOPBACK_HOST;
 const metroUrl = `http://${host}:${METRO_PORT}`;
 
 // The emulator does not fire onSchedule.
-async function runJobsPeriodically(db) {
+async function runJobsPeriodically({ db, auth }) {
   // The refresh runs first, so that the jobs do not expire the demo data after a system suspend.
   const jobs = { refreshDemoData: { run: refreshDemoData }, ...SCHEDULED_JOBS };
   while (true) {
     await sleep(JOB_INTERVAL_MS);
     for (const [name, job] of Object.entries(jobs)) {
       await job
-        .run({ db, nowMs: Date.now() })
+        .run({ db, auth, nowMs: Date.now() })
         .catch((error) => console.error(`Job ${name} failed:`, error));
     }
   }
@@ -90,6 +90,6 @@ runScript(async () => {
     failurePromise,
     runMetro(),
     runOpponentsPeriodically({ auth, db }),
-    printAddressWhenReady().then(() => runJobsPeriodically(db)),
+    printAddressWhenReady().then(() => runJobsPeriodically({ db, auth })),
   ]);
 });

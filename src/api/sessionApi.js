@@ -1,3 +1,4 @@
+import { ClaimStatus } from '@gatuo/functions/domain';
 import {
   GoogleAuthProvider,
   onAuthStateChanged,
@@ -21,7 +22,7 @@ export async function signInWithGoogleToken({ auth }, idToken) {
 /** Returns `{ playerId, sessionId }`, or null when the account is active on another device. */
 export async function claimSession(firebase, { deviceId, shouldRevokeActiveSession }) {
   const claim = await requestSessionClaim(firebase, { deviceId, shouldRevokeActiveSession });
-  if (claim.status === 'ACTIVE_ON_OTHER_DEVICE') return null;
+  if (claim.status === ClaimStatus.ACTIVE_ON_OTHER_DEVICE) return null;
   const { user } = await awaitRequest(signInWithCustomToken(firebase.auth, claim.customToken));
   return { playerId: user.uid, sessionId: claim.sessionId };
 }

@@ -8,7 +8,7 @@ const BRACKET_SIZE = 24;
 const BRACKET_WIDTH = 2;
 
 /**
- * An outlined card. `tintColor` washes it from the top left, `bracketColor` adds the corner
+ * An outlined card. `tintColor` adds a gradient from the top left, `bracketColor` adds the corner
  * brackets of a screen's main object, and `onPress` with `label` makes it a control.
  */
 export function Card({ tintColor, bracketColor, style, children, ...containerProps }) {

@@ -23,7 +23,7 @@ function createTickPath(center, outerRadius, isMajor) {
 }
 
 /** The rings, crosshair and ticks of a radar. `ringRatios` are inner radii over the outer radius. */
-export function Dial({ size, color, ringRatios = [0.4, 0.7] }) {
+export function Dial({ size, color, ringRatios }) {
   const center = size / 2;
   const outerRadius = center - DIAL_MARGIN;
   const crosshair = `M${DIAL_MARGIN} ${center}H${size - DIAL_MARGIN}M${center} ${DIAL_MARGIN}V${size - DIAL_MARGIN}`;

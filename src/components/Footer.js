@@ -13,7 +13,7 @@ export function Footer({ note, noteColor = colors.foregroundTertiary, onLayout, 
       style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
     >
       {note && (
-        <Caption aria-live="polite" color={noteColor} align="center">
+        <Caption color={noteColor} align="center">
           {note}
         </Caption>
       )}

@@ -1,10 +1,13 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { colors, layout, spacing } from '../theme';
 import { Button } from './Button';
 import { Footer } from './Footer';
+import { PICK_PHOTO_MUTATION_KEY } from './usePhotoPicker';
 
 /** Scrolling fields with a submit button; both the focused field and the button clear the keyboard. */
 export function Form({
@@ -15,7 +18,10 @@ export function Form({
   errorMessage,
   children,
 }) {
+  useAnnouncement(errorMessage);
   const insets = useSafeAreaInsets();
+  // A photo that is still being resized would be missing from the submitted values.
+  const isPickingPhoto = useIsMutating({ mutationKey: PICK_PHOTO_MUTATION_KEY }) > 0;
   const [footerSize, onFooterLayout] = useLayoutSize();
   return (
     <>
@@ -32,7 +38,7 @@ export function Form({
           <Button
             label={submitLabel}
             isBusy={isSubmitting}
-            isDisabled={isSubmitDisabled}
+            isDisabled={isSubmitDisabled || isPickingPhoto}
             onPress={onSubmit}
             style={layout.fill}
           />

@@ -11,7 +11,7 @@ import { typography } from '../theme';
 import { Text } from './Text';
 
 const ROLL_DURATION_MS = 700;
-const DIGIT_COLUMN = [...'0123456789'].join('\n');
+const DIGITS = [...'0123456789'];
 
 function RollingDigit({ digit, textProps }) {
   const { lineHeight } = textProps.style;
@@ -26,8 +26,13 @@ function RollingDigit({ digit, textProps }) {
   }));
   return (
     <View style={[styles.window, { height: lineHeight }]}>
-      <Animated.View style={[{ height: lineHeight * 10 }, rollStyle]}>
-        <Text {...textProps}>{DIGIT_COLUMN}</Text>
+      <Animated.View style={[{ height: lineHeight * DIGITS.length }, rollStyle]}>
+        {/* One view a digit, because Android rounds the lines of a single text to whole pixels. */}
+        {DIGITS.map((character) => (
+          <View key={character} style={{ height: lineHeight }}>
+            <Text {...textProps}>{character}</Text>
+          </View>
+        ))}
       </Animated.View>
     </View>
   );

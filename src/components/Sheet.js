@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerOpenSheet } from '../store/sheetStore';
 import { hideToast } from '../store/toastStore';
 import { colors, layout, radius, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
@@ -18,7 +19,7 @@ function Backdrop(backdropProps) {
       disappearsOnIndex={-1}
       opacity={0.72}
       accessibilityLabel={t('common.close')}
-      accessibilityHint=""
+      accessibilityHint={t('common.closeSheetHint')}
     />
   );
 }
@@ -37,7 +38,7 @@ export function Sheet({ title, message, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
-  const isMountedRef = useRef(false);
+  const unmountedModalRef = useRef(null);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -45,16 +46,19 @@ export function Sheet({ title, message, onClose, children }) {
   });
 
   useEffect(() => {
-    isMountedRef.current = true;
+    unmountedModalRef.current = null;
     Keyboard.dismiss();
     hideToast();
-    modalRef.current.present();
+    const modal = modalRef.current;
+    modal.present();
+    const unregisterSheet = registerOpenSheet();
     const backSubscription =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
         : null;
     return () => {
-      isMountedRef.current = false;
+      unmountedModalRef.current = modal;
+      unregisterSheet();
       backSubscription?.remove();
     };
   }, []);
@@ -71,7 +75,9 @@ export function Sheet({ title, message, onClose, children }) {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // The library also calls this after the closing animation of an unmounted sheet.
-      onDismiss={() => isMountedRef.current && onClose()}
+      onDismiss={() => !unmountedModalRef.current && onClose()}
+      // The library still opens a sheet that was unmounted before its first layout.
+      onChange={(snapIndex) => snapIndex >= 0 && unmountedModalRef.current?.forceClose()}
     >
       <BottomSheetScrollView>
         <View

@@ -6,12 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '../store/toastStore';
 import { colors, layout, radius, spacing } from '../theme';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
 // Clears both the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 88;
 
@@ -27,29 +25,15 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.title);
-    const timer = setTimeout(
-      hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-    );
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
-  const { title, message, action, tone = 'success' } = toast;
+  const { title, message, tone = 'success' } = toast;
   const { color, icon } = TONES[tone];
-
-  function handleAction() {
-    hideToast();
-    action.onPress();
-  }
-
   return (
-    <KeyboardStickyView
-      style={[
-        styles.container,
-        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
-      ]}
-    >
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Animated.View
         key={title}
         role="alert"
@@ -65,14 +49,18 @@ export function ToastHost() {
             </Text>
           )}
         </View>
-        {action && <Button isCompact variant="light" label={action.label} onPress={handleAction} />}
       </Animated.View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  container: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'none',
+  },
   toast: {
     ...layout.wideRow,
     padding: spacing.md,

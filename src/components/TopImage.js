@@ -9,7 +9,7 @@ import { Photo } from './Photo';
 
 /**
  * A top's photo, or its generation's illustration without one. The illustration is also the
- * placeholder, so a photo that cannot load offline leaves no hole. `photoUri` previews a new photo.
+ * placeholder, so a photo that cannot load offline still shows an image. `photoUri` previews a new photo.
  */
 export function TopImage({ top, photoUri, isThumbnail = true, style }) {
   const { photoFiles } = useServices();

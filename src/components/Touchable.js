@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
 /** The base of every control: it has a role, an accessibility `label` and pressed feedback. */
 export function Touchable({
@@ -10,7 +10,8 @@ export function Touchable({
 }) {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would not announce it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={isDisabled}
       style={({ pressed }) => [style, pressed && styles.pressed]}

@@ -17,7 +17,6 @@ import CrownIcon from '@hugeicons/core-free-icons/CrownIcon';
 import DashboardSquare01Icon from '@hugeicons/core-free-icons/DashboardSquare01Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import File01Icon from '@hugeicons/core-free-icons/File01Icon';
-import FireIcon from '@hugeicons/core-free-icons/FireIcon';
 import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon';
 import FlashIcon from '@hugeicons/core-free-icons/FlashIcon';
 import Gps01Icon from '@hugeicons/core-free-icons/Gps01Icon';
@@ -70,7 +69,6 @@ export const ICONS = {
   document: File01Icon,
   down: ArrowDown01Icon,
   edit: PencilEdit02Icon,
-  fire: FireIcon,
   flash: FlashIcon,
   forward: ArrowRight01Icon,
   gpsOff: GpsOff01Icon,

@@ -5,6 +5,8 @@ import { ClientReason } from '../lib/errors';
 import { useServices } from '../services/ServicesContext';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
+export const PICK_PHOTO_MUTATION_KEY = ['pickPhoto'];
+
 const DENIED_REASONS = [ClientReason.CAMERA_DENIED, ClientReason.LIBRARY_DENIED];
 
 /** Calls `onPicked({ key, uri })`. Render `permissionSheet`, which explains a denied permission. */
@@ -12,6 +14,7 @@ export function usePhotoPicker(onPicked) {
   const { t } = useTranslation();
   const { pickPhoto, openAppSettings } = useServices();
   const picking = useMutation({
+    mutationKey: PICK_PHOTO_MUTATION_KEY,
     mutationFn: (sourceName) => pickPhoto(sourceName),
     meta: { inlineReasons: DENIED_REASONS },
     onSuccess: (photo) => photo && onPicked(photo),

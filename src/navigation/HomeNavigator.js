@@ -1,4 +1,5 @@
 import { ScreenBannerContext } from '../components/Screen';
+import { BattleTasksProvider } from '../queries/BattleTasksProvider';
 import { useSession } from '../queries/SessionContext';
 import { useMatchInvalidation } from '../queries/useMatchInvalidation';
 import { useOwnTops } from '../queries/useOwnTops';
@@ -35,24 +36,30 @@ function OwnDataLoader() {
 export function HomeNavigator() {
   return (
     <ScreenBannerContext value={TASK_BANNER}>
-      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-        <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="OwnTop" component={OwnTopScreen} />
-        <Stack.Screen name="TopForm" component={TopFormScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
-        <Stack.Screen name="PlayerCollection" component={PlayerCollectionScreen} />
-        <Stack.Screen name="PlayerTop" component={PlayerTopScreen} />
-        <Stack.Screen name="Venue" component={VenueScreen} />
-        <Stack.Screen name="VenuePhotos" component={VenuePhotosScreen} />
-        <Stack.Screen name="AddVenue" component={AddVenueScreen} />
-        <Stack.Screen name="CreateBattle" component={CreateBattleScreen} />
-        <Stack.Screen name="Battle" component={BattleScreen} />
-        <Stack.Screen name="MyBattles" component={MyBattlesScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        <Stack.Screen name="BlockedPlayers" component={BlockedPlayersScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
-      </Stack.Navigator>
+      <BattleTasksProvider>
+        <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="OwnTop" component={OwnTopScreen} />
+          <Stack.Screen name="TopForm" component={TopFormScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
+          <Stack.Screen name="PlayerCollection" component={PlayerCollectionScreen} />
+          <Stack.Screen name="PlayerTop" component={PlayerTopScreen} />
+          <Stack.Screen
+            name="Venue"
+            component={VenueScreen}
+            getId={({ params }) => params.venueId}
+          />
+          <Stack.Screen name="VenuePhotos" component={VenuePhotosScreen} />
+          <Stack.Screen name="AddVenue" component={AddVenueScreen} />
+          <Stack.Screen name="CreateBattle" component={CreateBattleScreen} />
+          <Stack.Screen name="Battle" component={BattleScreen} />
+          <Stack.Screen name="MyBattles" component={MyBattlesScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="BlockedPlayers" component={BlockedPlayersScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
+        </Stack.Navigator>
+      </BattleTasksProvider>
       <OwnDataLoader />
       <BadgeCelebration />
     </ScreenBannerContext>

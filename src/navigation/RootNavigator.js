@@ -1,11 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { QueryProvider } from '../queries/QueryProvider';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useSessionStore } from '../store/sessionStore';
-import { colors } from '../theme';
+import { useSheetStore } from '../store/sheetStore';
+import { colors, layout } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 
@@ -14,20 +16,32 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
 };
 
+/** Keeps a screen reader inside an open sheet, which the provider renders beside this view. */
+function ScreenLayer({ children }) {
+  const hasOpenSheet = useSheetStore((state) => state.openSheetCount > 0);
+  return (
+    <View aria-hidden={hasOpenSheet} collapsable={false} style={layout.fill}>
+      {children}
+    </View>
+  );
+}
+
 export function RootNavigator() {
   const session = useSessionStore((state) => state.session);
   return (
     <QueryProvider key={session?.sessionId} session={session}>
       <NavigationContainer theme={NAVIGATION_THEME}>
         <BottomSheetModalProvider>
-          {session ? (
-            <SignedInNavigator />
-          ) : (
-            <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-              <Stack.Screen name="SignIn" component={SignInScreen} />
-              <Stack.Screen name="Legal" component={LegalScreen} />
-            </Stack.Navigator>
-          )}
+          <ScreenLayer>
+            {session ? (
+              <SignedInNavigator />
+            ) : (
+              <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="Legal" component={LegalScreen} />
+              </Stack.Navigator>
+            )}
+          </ScreenLayer>
         </BottomSheetModalProvider>
       </NavigationContainer>
     </QueryProvider>

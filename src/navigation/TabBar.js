@@ -6,7 +6,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { joinDetails } from '../lib/joinDetails';
-import { useBattleTasks } from '../queries/useBattleTasks';
+import { useBattleTasks } from '../queries/BattleTasksProvider';
 import { colors, createGlow, layout, radius, spacing } from '../theme';
 
 const TAB_ICONS = { Nearby: 'radar', Collection: 'grid', Ranks: 'trophy', Me: 'player' };

@@ -25,7 +25,10 @@ export function createPersistOptions(playerId) {
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       // Unlike the default, this keeps the data of a query whose last refresh failed.
-      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.isPersisted && state.data),
+      shouldDehydrateQuery: ({ meta = {}, state }) => {
+        const { isPersisted = false, expiresAt = Infinity } = meta;
+        return isPersisted && Boolean(state.data) && Date.now() < expiresAt;
+      },
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   };

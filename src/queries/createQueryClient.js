@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@gatuo/functions/domain';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ClientReason, isSessionError } from '../lib/errors';
+import { ClientReason } from '../lib/errors';
+import { isCurrentSession } from '../store/sessionStore';
 import { showErrorToast } from '../store/toastStore';
 import { handleRequestError } from './handleRequestError';
 
@@ -13,7 +14,7 @@ export function createQueryClient(services, sessionId) {
     mutationCache: new MutationCache({
       onError: (error, _input, _context, mutation) => {
         handleError(error);
-        const hasSignedOut = isSessionError(error) && sessionId !== undefined;
+        const hasSignedOut = !isCurrentSession(sessionId);
         const isShownInline = mutation.meta?.inlineReasons?.includes(error.reason);
         if (!hasSignedOut && !isShownInline) showErrorToast(error);
       },

@@ -29,5 +29,5 @@ export const queryKeys = {
   history: (playerId) => ['matches', 'history', playerId],
   headToHead: (opponentId) => ['matches', 'headToHead', opponentId],
   leaderboard: (board, rowLimit) => ['leaderboard', board, rowLimit],
-  rank: (board, stats) => ['rank', board, stats?.id, stats?.points, stats?.winRate],
+  rank: (board, playerId) => ['matches', 'rank', board, playerId],
 };

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@gatuo/functions/domain';
+import { DAY_MS, SECOND_MS } from '@gatuo/functions/domain';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -30,15 +30,17 @@ export function useBattle(battleId) {
 }
 
 /** `data` maps each participant's id to the player, or to null for a deleted one. */
-export function useParticipants({ id, participantIds, generation, state }) {
+export function useParticipants({ id, participantIds, generation, state, deadlineAt }) {
   const { firebase } = useServices();
-  const isStarted = state === 'STARTED';
   return useQuery({
     queryKey: queryKeys.participants(id, participantIds),
     queryFn: () => fetchParticipants(firebase, { participantIds, generation }),
     placeholderData: keepPreviousData,
     // Offline after a restart, the host needs the names to record results.
-    meta: { isPersisted: isStarted },
+    ...(state === 'STARTED' && {
+      gcTime: DAY_MS,
+      meta: { isPersisted: true, expiresAt: deadlineAt },
+    }),
   });
 }
 

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import * as battlesApi from '../api/battlesApi';
+import { playTapHaptic } from '../lib/haptics';
 import { saveMatchDraft } from '../store/matchDraftStore';
 import { queryKeys } from './queryKeys';
 import { useOnlineMutation } from './useOnlineMutation';
@@ -24,7 +25,9 @@ export function useCreateBattle() {
 
 /** `action` is 'JOIN', 'LEAVE', 'START' or 'CANCEL'. The room's listener shows the effect. */
 export function useRoomAction(action, battleId) {
-  return useOnlineMutation((firebase) => ROOM_REQUESTS[action](firebase, { battleId }));
+  return useOnlineMutation((firebase) => ROOM_REQUESTS[action](firebase, { battleId }), {
+    onSuccess: playTapHaptic,
+  });
 }
 
 export function useSubmitMatchResults() {

@@ -14,7 +14,7 @@ export function useCreateVenue() {
   const { location } = useServices();
   const queryClient = useQueryClient();
 
-  async function request(firebase, { pinPosition, shouldAllowDuplicate, ...input }) {
+  async function requestVenueCreation(firebase, { pinPosition, shouldAllowDuplicate, ...input }) {
     const playerPosition = await getCurrentPosition(location, { isHighAccuracy: !pinPosition });
     const position = pinPosition ?? playerPosition;
     if (!shouldAllowDuplicate) {
@@ -28,7 +28,7 @@ export function useCreateVenue() {
     return { venue: await createVenue(firebase, { ...input, ...position, playerLat, playerLng }) };
   }
 
-  return usePhotoMutation(request, {
+  return usePhotoMutation(requestVenueCreation, {
     keyField: 'photoKey',
     onSuccess: ({ venue }) => venue && addNearbyVenue(queryClient, venue),
   });

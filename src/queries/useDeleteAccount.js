@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { deletePlayerAccount } from '../api/playersApi';
 import { useServices } from '../services/ServicesContext';
 import { removeMatchDrafts } from '../store/matchDraftStore';
+import { isCurrentSession } from '../store/sessionStore';
 import { useSession } from './SessionContext';
 import { signOutLocally } from './signOutLocally';
 import { useTopSync } from './topEdits/TopSyncProvider';
@@ -11,17 +12,19 @@ import { useOnlineMutation } from './useOnlineMutation';
 export const ACCOUNT_DELETED = 'ACCOUNT_DELETED';
 
 /** Returns a function that signs out and also removes the edits and drafts that a sign-out keeps. */
-export function useForgetDeletedAccount() {
+export function useClearDeletedAccountData() {
   const { firebase } = useServices();
   const { queue } = useTopSync();
-  const { playerId } = useSession();
-  return useCallback(() => {
+  const { playerId, sessionId } = useSession();
+  return useCallback(async () => {
     removeMatchDrafts(playerId);
-    return Promise.all([signOutLocally(firebase, ACCOUNT_DELETED), queue.removeAllEdits()]);
-  }, [firebase, playerId, queue]);
+    // The session's listener signs out first, so the response can arrive under another account.
+    if (isCurrentSession(sessionId)) signOutLocally(firebase, ACCOUNT_DELETED);
+    await queue.removeAllEdits();
+  }, [firebase, playerId, queue, sessionId]);
 }
 
 export function useDeleteAccount() {
-  const forgetDeletedAccount = useForgetDeletedAccount();
-  return useOnlineMutation(deletePlayerAccount, { onSuccess: forgetDeletedAccount });
+  const clearDeletedAccountData = useClearDeletedAccountData();
+  return useOnlineMutation(deletePlayerAccount, { onSuccess: clearDeletedAccountData });
 }

@@ -8,12 +8,15 @@ import { useServices } from '../services/ServicesContext';
 import { PERSISTED_QUERY_OPTIONS } from './cachePersistence';
 import { queryKeys } from './queryKeys';
 import { useLiveQuery } from './useLiveQuery';
+import { useIsOwnPlayer } from './usePlayer';
 
+// Beyond this a player sees only their own row, whose rank is counted.
+const MAX_ROW_LIMIT = 1000;
 const RANK_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
  * The live rows of one `board`; remount the caller for another. One listener covers all loaded
- * rows, so ranks stay consistent, and its limit doubles, so scrolling reads each row at most twice.
+ * rows, so ranks stay consistent. Its limit doubles, so scrolling reads under twice the final limit.
  */
 export function useLeaderboard(board, { isPersisted }) {
   const [rowLimit, setRowLimit] = useState(LEADERBOARD_PAGE_SIZE);
@@ -24,11 +27,11 @@ export function useLeaderboard(board, { isPersisted }) {
     placeholderData: keepPreviousData,
     ...(isPersisted && rowLimit === LEADERBOARD_PAGE_SIZE && PERSISTED_QUERY_OPTIONS),
   });
-  const isFull = leaderboard.data?.length === rowLimit;
+  const hasMore = leaderboard.data?.length === rowLimit && rowLimit < MAX_ROW_LIMIT;
   return {
     ...leaderboard,
-    loadMore: () => isFull && setRowLimit(rowLimit * 2),
-    nextPage: isFull || leaderboard.isPlaceholderData ? leaderboard : null,
+    loadMore: () => hasMore && setRowLimit(Math.min(rowLimit * 2, MAX_ROW_LIMIT)),
+    nextPage: hasMore || leaderboard.isPlaceholderData ? leaderboard : null,
   };
 }
 
@@ -37,10 +40,11 @@ export function useRank(stats, county) {
   const { firebase } = useServices();
   const board = { generation: stats?.generation, county };
   return useQuery({
-    queryKey: queryKeys.rank(board, stats),
+    queryKey: queryKeys.rank(board, stats?.playerId),
     queryFn: stats ? () => fetchRank(firebase, { board, stats }) : skipToken,
     enabled: useIsVisible(),
     // A count cannot be listened to, and other players' results change it.
     refetchInterval: RANK_REFRESH_INTERVAL_MS,
+    ...(useIsOwnPlayer(stats?.playerId) && PERSISTED_QUERY_OPTIONS),
   }).data;
 }

@@ -27,7 +27,11 @@ export function useLiveQuery({ queryKey, subscribe, isEnabled = true, ...queryOp
   const isRestoring = useIsRestoring();
   const [subscriptionIndex, resubscribe] = useReducer((index) => index + 1, 0);
   const [error, setError] = useState(null);
-  const { data, isPlaceholderData } = useQuery({ queryKey, queryFn: skipToken, ...queryOptions });
+  const { data, dataUpdatedAt, isPlaceholderData } = useQuery({
+    queryKey,
+    queryFn: skipToken,
+    ...queryOptions,
+  });
 
   const startListener = useEffectEvent(() => {
     let timer = null;
@@ -79,5 +83,5 @@ export function useLiveQuery({ queryKey, subscribe, isEnabled = true, ...queryOp
     [shouldListen, queryHash, subscriptionIndex],
   );
 
-  return { data, isPlaceholderData, error, refetch: resubscribe };
+  return { data, dataUpdatedAt, isPlaceholderData, error, refetch: resubscribe };
 }

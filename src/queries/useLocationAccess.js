@@ -3,6 +3,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { queryKeys } from './queryKeys';
 
+const SERVICES_POLL_INTERVAL_MS = 2000;
+
 /** Rechecks whenever the app returns to the foreground, for example from the system settings. */
 export function useLocationAccess() {
   const { location } = useServices();
@@ -11,6 +13,9 @@ export function useLocationAccess() {
     queryFn: () => location.getAccess(),
     networkMode: 'always',
     staleTime: 0,
+    // Android's quick settings turn location on without the app leaving the foreground.
+    refetchInterval: ({ state }) =>
+      state.data?.hasServicesEnabled ? false : SERVICES_POLL_INTERVAL_MS,
   });
 }
 

@@ -5,7 +5,7 @@ import { countMatches } from '../lib/countMatches';
 import { queryKeys } from './queryKeys';
 import { usePlayerStats } from './usePlayer';
 
-/** Marks the fetched match records as stale when the live stats of `playerId` gain a match. */
+/** Marks the fetched history, ranks and records as stale when the live stats of `playerId` gain a match. */
 export function useMatchInvalidation(playerId) {
   const queryClient = useQueryClient();
   const statsList = usePlayerStats(playerId).data;

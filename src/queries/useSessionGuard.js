@@ -7,7 +7,7 @@ import { useServices } from '../services/ServicesContext';
 import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
 import { signOutLocally } from './signOutLocally';
-import { ACCOUNT_DELETED, useForgetDeletedAccount } from './useDeleteAccount';
+import { ACCOUNT_DELETED, useClearDeletedAccountData } from './useDeleteAccount';
 import { useLiveQuery } from './useLiveQuery';
 import { SESSION_ENDING_MUTATION_KEY } from './useSignOut';
 
@@ -27,11 +27,11 @@ export function useSessionGuard() {
   const isAccountDeleted =
     sessionDocument === null || sessionDocument?.revokedReason === ACCOUNT_DELETED;
   const isRevoked = sessionDocument?.revoked === true;
-  const forgetDeletedAccount = useForgetDeletedAccount();
+  const clearDeletedAccountData = useClearDeletedAccountData();
   useEffect(() => {
-    if (isAccountDeleted) forgetDeletedAccount();
+    if (isAccountDeleted) clearDeletedAccountData();
     else if (isRevoked) signOutLocally(firebase, Reason.SESSION_REVOKED);
-  }, [firebase, forgetDeletedAccount, isAccountDeleted, isRevoked]);
+  }, [firebase, clearDeletedAccountData, isAccountDeleted, isRevoked]);
 
   useEffect(
     () =>

@@ -27,6 +27,7 @@ export function useTopActions() {
       if (photo?.uri) await photoFiles.save(photo.key, photo.uri);
       await queue.enqueue({
         id: randomUUID(),
+        createdAt: Date.now(),
         ...edit,
         ...(photo?.uri && { newPhotoKey: photo.key }),
       });
@@ -78,10 +79,7 @@ export function useTopActions() {
 
       retryEdit: (edit) => queue.enqueue(edit),
 
-      async retryEditWithoutPhoto(edit) {
-        await queue.enqueue(removePhotoFromEdit(edit));
-        await photoFiles.remove(edit.newPhotoKey);
-      },
+      retryEditWithoutPhoto: (edit) => queue.enqueue(removePhotoFromEdit(edit)),
 
       discardEdit: (edit) => queue.discardRefusedEdit(edit),
     };

@@ -44,6 +44,14 @@ const layerStyles = {
   },
 };
 
+let isTelemetryDisabled = false;
+
+/** Telemetry would send the player's position to Mapbox. On Android each call creates a map view. */
+function disableTelemetry() {
+  if (!isTelemetryDisabled) Mapbox.setTelemetryEnabled(false);
+  isTelemetryDisabled = true;
+}
+
 function toCameraStop({ lat, lng, zoom }) {
   return { centerCoordinate: [lng, lat], zoomLevel: zoom };
 }
@@ -53,6 +61,8 @@ function MapboxMap({ scene, camera, onZoomChange, onMarkerPress, onMapPress, onL
   const cameraRef = useRef(null);
   const hasLoadedRef = useRef(false);
 
+  useEffect(() => disableTelemetry(), []);
+
   useEffect(() => {
     cameraRef.current?.setCamera({
       ...toCameraStop(camera),
@@ -61,7 +71,7 @@ function MapboxMap({ scene, camera, onZoomChange, onMarkerPress, onMapPress, onL
     });
   }, [camera]);
 
-  // Mapbox also reports single tiles that fail later; a map that has drawn once stays usable.
+  // Mapbox also reports single tiles that fail; a map whose style has loaded stays usable.
   function handleLoadingError() {
     if (!hasLoadedRef.current) onLoadError();
   }
@@ -78,7 +88,7 @@ function MapboxMap({ scene, camera, onZoomChange, onMarkerPress, onMapPress, onL
       attributionPosition={{ top: 8, left: 96 }}
       // On Android, a form's scroll view would otherwise take over vertical pans.
       requestDisallowInterceptTouchEvent
-      onDidFinishLoadingMap={() => {
+      onDidFinishLoadingStyle={() => {
         hasLoadedRef.current = true;
       }}
       onMapLoadingError={handleLoadingError}
@@ -114,7 +124,6 @@ function MapboxMap({ scene, camera, onZoomChange, onMarkerPress, onMapPress, onL
 /** Returns the map component, or null without `accessToken`. */
 export function createMapboxMap(accessToken) {
   if (!accessToken) return null;
-  // Telemetry would send the player's exact position to Mapbox.
-  Mapbox.setAccessToken(accessToken).then(() => Mapbox.setTelemetryEnabled(false));
+  Mapbox.setAccessToken(accessToken);
   return MapboxMap;
 }

@@ -30,7 +30,8 @@ async function fetchText(url, options, timeoutMs) {
 }
 
 function createResponseError({ status, headers }, text) {
-  if (status >= 500) return new AppError(ClientReason.NETWORK_FAILED, `HTTP status ${status}`);
+  // 500 is the endpoint failing on this request, which a retry would only repeat.
+  if (status > 500) return new AppError(ClientReason.NETWORK_FAILED, `HTTP status ${status}`);
   // A response that is not JSON comes from a proxy, not from the endpoint.
   const isJson = headers.get('Content-Type')?.startsWith('application/json');
   const { message = `HTTP status ${status}`, details } = isJson ? JSON.parse(text) : {};

@@ -25,13 +25,20 @@ const SOURCES = {
 async function resizeToJpeg(uri) {
   // The picker can report the size before EXIF rotation, so the decoded image is measured instead.
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > PHOTO_LONG_EDGE_PIXELS) {
-    const longEdge = image.width >= image.height ? 'width' : 'height';
-    image = await context.resize({ [longEdge]: PHOTO_LONG_EDGE_PIXELS }).renderAsync();
+  let originalImage;
+  let outputImage;
+  try {
+    originalImage = await context.renderAsync();
+    const longEdge = originalImage.width >= originalImage.height ? 'width' : 'height';
+    if (originalImage[longEdge] > PHOTO_LONG_EDGE_PIXELS)
+      context.resize({ [longEdge]: PHOTO_LONG_EDGE_PIXELS });
+    outputImage = await context.renderAsync();
+    const result = await outputImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return result.uri;
+  } finally {
+    // A decoded camera photo takes up to hundreds of megabytes of native memory.
+    for (const sharedObject of [context, originalImage, outputImage]) sharedObject?.release();
   }
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return result.uri;
 }
 
 function rejectAsInvalidImage(error) {

@@ -14,8 +14,16 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 function selectPhoto({ reportedSize, decodedSize = reportedSize }) {
-  const image = { ...decodedSize, saveAsync: async () => ({ uri: 'file:///resized.jpg' }) };
-  const context = { renderAsync: async () => image, resize: jest.fn(() => context) };
+  const image = {
+    ...decodedSize,
+    release: jest.fn(),
+    saveAsync: async () => ({ uri: 'file:///resized.jpg' }),
+  };
+  const context = {
+    release: jest.fn(),
+    renderAsync: async () => image,
+    resize: jest.fn(() => context),
+  };
   ImageManipulator.manipulate.mockReturnValue(context);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'file:///a.heic', ...reportedSize }],

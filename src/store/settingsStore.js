@@ -5,6 +5,7 @@ export const useSettingsStore = createPersistedStore('settings', {
   nearbyGeneration: null,
   isSoundEnabled: true,
   isMusicEnabled: true,
+  isMuted: false,
 });
 
 export function updateSettings(changes) {

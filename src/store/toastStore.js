@@ -4,7 +4,7 @@ import { getErrorMessage } from '../lib/getErrorMessage';
 
 export const useToastStore = create(() => ({ toast: null }));
 
-/** `toast` is `{ title, message?, tone?: 'success' | 'warning', icon?, action?: { label, onPress } }`. */
+/** `toast` is `{ title, message?, tone?: 'success' | 'warning', icon? }`. */
 export function showToast(toast) {
   useToastStore.setState({ toast });
 }

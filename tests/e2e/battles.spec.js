@@ -20,7 +20,7 @@ import {
   recordWin,
   submitResults,
 } from '../support/browserBattles.js';
-import { clearLeaderboard } from '../support/browserStats.js';
+import { clearLeaderboard, dismissBadge } from '../support/browserStats.js';
 import { openVenue } from '../support/browserVenues.js';
 import { db, readDocument, writeDocuments } from '../support/db.js';
 import { buildGenStats } from '../support/testData.js';
@@ -106,6 +106,7 @@ test('acceptance check 6: a confirmed win on a streak of 2 gives +25 and changes
 
   await getButton(guestPage, '確認結果').click();
 
+  await Promise.all([dismissBadge(page), dismissBadge(guestPage)]);
   await expect(getControl(guestPage, 'img', '+25')).toBeVisible();
   await expect(getText(guestPage, '3 連勝')).toBeVisible();
   await expect(getButton(page, new RegExp(`${guest.nickname}，65 分`))).toBeVisible();

@@ -43,6 +43,7 @@ for (const isOffline of [false, true]) {
     for (const name of ['陀螺1', '陀螺2', '陀螺3', '陀螺4'])
       await getButton(page, `釘選 ${name}`).click();
     await expect(getSheet(page, '請先取消釘選一顆')).toBeVisible();
+    await getButton(getSheet(page), '取消').click();
     await expect(getText(page, '已釘選 3/3')).toBeVisible();
     await setOffline(page, false);
     await expect.poll(() => readPinnedNames(player)).toEqual(['陀螺1', '陀螺2', '陀螺3']);

@@ -88,7 +88,7 @@ test('a cold start offline opens the cached Home', async ({ page }) => {
   await signInAsNewPlayer(page);
   await waitForCachedQuery(page, 'searchedAt');
   await restartOffline(page);
-  await expect(getText(page, /這是今天 \d\d:\d\d 的結果/)).toBeVisible();
+  await expect(getText(page, /這是今天 \d\d:\d\d 的資料/)).toBeVisible();
 });
 
 test('acceptance check 9: signing in on device 2 signs device 1 out with a notice', async ({

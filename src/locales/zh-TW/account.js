@@ -8,6 +8,7 @@ export const signIn = {
   otherDeviceConfirm: '在這部裝置繼續',
   notices: {
     SESSION_REVOKED: '你的帳號已在另一部裝置登入，這部裝置已登出。',
+    SIGNED_OUT_OFFLINE: '已在離線時登出，你最多 30 分鐘後才會從雷達上消失。',
     ACCOUNT_DELETED: '你的帳號已經刪除，謝謝你來尬陀。',
     UNAUTHENTICATED: '登入已失效，請重新登入。',
   },

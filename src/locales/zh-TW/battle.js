@@ -78,7 +78,6 @@ export const room = {
   expiredAfterStart: '房主沒有在 24 小時內送出結果，不計分。',
   backToVenue: '回到場地',
   rematch: '再戰一場',
-  joinRematch: '加入再戰',
 };
 
 export const arena = {
@@ -102,7 +101,6 @@ export const results = {
   recordHint: '點一下贏的玩家，就記下一場',
   pairCapNote: '同一組對手每天最多計分 {{maxMatchCount}} 場',
   limitNote: '一場對戰最多記錄 {{maxMatchCount}} 場',
-  noOpponents: '其他玩家都已離開，沒有可以記錄的對戰。',
   submit: '送出 {{matchCount}} 場結果',
   submitEmpty: '送出結果',
   submitTitle: '送出結果並結束對戰？',

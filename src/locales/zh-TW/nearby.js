@@ -26,7 +26,6 @@ export const nearby = {
   noPlayersOfGeneration: '附近暫時沒有「{{generation}}」玩家',
   noPlayersHint: '雷達每分鐘會自動重新掃描。',
   showAllGenerations: '看全部世代',
-  cachedResult: '這是{{searchTime}} 的結果',
   lastKnownPosition: '暫時收不到定位，先用上次的位置',
   approximateLocation: '目前只有大概位置，距離可能不準',
   enablePreciseLocation: '開啟精確位置',

@@ -3,7 +3,7 @@ export const player = {
   deleted: '已刪除的玩家',
   deletedMessage: '這位玩家已經刪除帳號。',
   self: '{{nickname}}（我）',
-  matchCount: '共 {{matchCount}} 場對戰',
+  matchCount: '共打了 {{matchCount}} 場',
   headToHead: '我對上這位玩家',
   noHeadToHead: '還沒交手過',
   allTops: '全部 {{topCount}} 顆',

@@ -25,6 +25,7 @@ export const venuePhotos = {
   add: '新增照片',
   addMessage: '請不要拍到別人的臉。通過審核後才會公開。',
   empty: '還沒有照片',
+  notLoaded: '照片還沒載入',
   photoLabel: '場地照片 {{photoNumber}}',
   pendingNote: '審核中・只有你看得到',
   rejected: '未通過審核',

@@ -1,5 +1,5 @@
 /*
- * An edit is one of these, with its own `id` and the top's `name` for messages:
+ * An edit is one of these, with its own `id` and `createdAt`, and the top's `name` for messages:
  *   { type: 'CREATE', topId, top }      the whole document
  *   { type: 'UPDATE', topId, changes }  only the changed fields
  *   { type: 'DELETE', topId }

@@ -1,21 +1,29 @@
+import { MINUTE_MS, SECOND_MS } from '@gatuo/functions/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
 import { ClientReason, isConnectionError, isSessionError } from '../../lib/errors';
+import { removeSupersededChanges } from './removeSupersededChanges';
 
-export const RETRY_DELAY_MS = 5000;
+export const RETRY_DELAY_MS = 5 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
-export function getQueueStorageKey(playerId) {
-  return `gatuo.topEdits.v1.${playerId}`;
+function excludeEdit(edits, { id }) {
+  return edits.filter((edit) => edit.id !== id);
+}
+
+function getPhotoKeys({ edits, refusedEdits }) {
+  return [...edits, ...refusedEdits].map((edit) => edit.newPhotoKey).filter(Boolean);
 }
 
 /**
  * A durable, ordered queue of one account's edits, separate from the query cache so that it
  * outlasts a sign-out. An edit leaves storage only after `sendEdit` has succeeded, so `sendEdit`
  * must be idempotent. A refused edit moves to `refusedEdits` and later edits continue.
+ * `removePhoto(key)` is called when no stored edit needs that local photo any more.
  */
-export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
-  const storageKey = getQueueStorageKey(playerId);
+export function createEditQueue({ playerId, sendEdit, removePhoto, onError }) {
+  const storageKey = `gatuo.topEdits.v1.${playerId}`;
   const store = createStore(() => ({ edits: [], refusedEdits: [] }));
   const loading = AsyncStorage.getItem(storageKey).then((json) => {
     if (json) store.setState(JSON.parse(json));
@@ -23,15 +31,21 @@ export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
   let isRunning = false;
   let isSending = false;
   let retryTimer = null;
+  let retryDelayMs = RETRY_DELAY_MS;
 
   async function updateState(getChanges) {
     await loading;
+    const previousPhotoKeys = getPhotoKeys(store.getState());
     store.setState(getChanges);
-    await AsyncStorage.setItem(storageKey, JSON.stringify(store.getState()));
-  }
-
-  function excludeEdit(edits, { id }) {
-    return edits.filter((edit) => edit.id !== id);
+    const state = store.getState();
+    const isEmpty = state.edits.length === 0 && state.refusedEdits.length === 0;
+    await (isEmpty
+      ? AsyncStorage.removeItem(storageKey)
+      : AsyncStorage.setItem(storageKey, JSON.stringify(state)));
+    const photoKeys = getPhotoKeys(state);
+    await Promise.all(
+      previousPhotoKeys.filter((key) => !photoKeys.includes(key)).map((key) => removePhoto(key)),
+    );
   }
 
   /** Returns false if the queue must wait before it tries `edit` again. */
@@ -52,9 +66,19 @@ export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
       onError(error, { isRefused });
       return isRefused;
     }
-    await updateState(({ edits }) => ({ edits: excludeEdit(edits, edit) }));
-    await onRemoved(edit);
+    retryDelayMs = RETRY_DELAY_MS;
+    await updateState(({ edits, refusedEdits }) => ({
+      edits: excludeEdit(edits, edit),
+      refusedEdits: refusedEdits
+        .map((refusedEdit) => removeSupersededChanges(refusedEdit, edit))
+        .filter(Boolean),
+    }));
     return true;
+  }
+
+  function scheduleRetry() {
+    retryTimer = setTimeout(sendEdits, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
   async function sendEdits() {
@@ -67,7 +91,7 @@ export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
       while (canContinue && isRunning && store.getState().edits.length > 0) {
         canContinue = await processEdit(store.getState().edits[0]);
       }
-      if (!canContinue && isRunning) retryTimer = setTimeout(sendEdits, RETRY_DELAY_MS);
+      if (!canContinue && isRunning) scheduleRetry();
     } finally {
       isSending = false;
     }
@@ -75,7 +99,6 @@ export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
 
   return {
     store,
-    loading,
 
     /** Resolves once `edit` is stored. An `edit` with the id of a refused one retries it. */
     async enqueue(edit) {
@@ -86,21 +109,14 @@ export function createEditQueue({ playerId, sendEdit, onRemoved, onError }) {
       sendEdits();
     },
 
-    async discardRefusedEdit(edit) {
-      await updateState(({ refusedEdits }) => ({ refusedEdits: excludeEdit(refusedEdits, edit) }));
-      await onRemoved(edit);
-    },
+    discardRefusedEdit: (edit) =>
+      updateState(({ refusedEdits }) => ({ refusedEdits: excludeEdit(refusedEdits, edit) })),
 
-    async removeAllEdits() {
-      await loading;
-      const { edits, refusedEdits } = store.getState();
-      store.setState({ edits: [], refusedEdits: [] });
-      await AsyncStorage.removeItem(storageKey);
-      await Promise.all([...edits, ...refusedEdits].map(onRemoved));
-    },
+    removeAllEdits: () => updateState(() => ({ edits: [], refusedEdits: [] })),
 
     start() {
       isRunning = true;
+      retryDelayMs = RETRY_DELAY_MS;
       sendEdits();
     },
 

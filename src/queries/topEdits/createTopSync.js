@@ -31,7 +31,7 @@ export function createTopSync({ services, queryClient, session: { playerId, sess
         await sendTopEdit(services, sessionId, edit);
         applyToCache(edit);
       }),
-    onRemoved: ({ newPhotoKey }) => newPhotoKey && services.photoFiles.remove(newPhotoKey),
+    removePhoto: services.photoFiles.remove,
     onError: (error, { isRefused }) => {
       handleRequestError(services, sessionId, error);
       if (!isRefused) return;

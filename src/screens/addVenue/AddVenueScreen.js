@@ -27,7 +27,7 @@ import { PositionField } from './PositionField';
 const DEFAULT_VALUES = { name: '', photo: null, position: { source: 'GPS', pinPosition: null } };
 
 /** Returns the translation key of what is wrong with the chosen position, or null. */
-function getPositionProblem({ source, pinPosition }, { center, isPrecise }) {
+function getPositionErrorKey({ source, pinPosition }, { center, isPrecise }) {
   // An approximate position can be kilometres from where the player stands.
   if (source === 'GPS') return isPrecise ? null : 'addVenue.approximateLocation';
   if (!pinPosition) return 'addVenue.pinHint';
@@ -49,7 +49,7 @@ export function AddVenueScreen({ navigation }) {
   const { field: photo } = useController({ control, name: 'photo' });
   const { field: position } = useController({ control, name: 'position' });
   const { allowLeave, leaveSheet } = useLeaveGuard(formState.isDirty);
-  const positionProblem = getPositionProblem(position.value, { center, isPrecise });
+  const positionErrorKey = getPositionErrorKey(position.value, { center, isPrecise });
 
   function handleResult({ venue }) {
     if (!venue) return;
@@ -60,7 +60,7 @@ export function AddVenueScreen({ navigation }) {
 
   function submitVenue(shouldAllowDuplicate) {
     return handleSubmit(({ name }) => {
-      if (positionProblem) return;
+      if (positionErrorKey) return;
       const { pinPosition } = position.value;
       createVenue.mutate(
         { venueId, name, pinPosition, photo: photo.value, shouldAllowDuplicate },
@@ -71,7 +71,7 @@ export function AddVenueScreen({ navigation }) {
 
   function openDuplicate(duplicateId) {
     createVenue.reset();
-    navigation.navigate('Venue', { venueId: duplicateId });
+    navigation.navigate('Venue', { venueId: duplicateId }, { pop: true });
   }
 
   return (
@@ -79,7 +79,7 @@ export function AddVenueScreen({ navigation }) {
       <Form
         submitLabel={t('addVenue.submit')}
         isSubmitting={createVenue.isPending}
-        errorMessage={formState.isSubmitted && positionProblem && t(positionProblem)}
+        errorMessage={formState.isSubmitted && positionErrorKey && t(positionErrorKey)}
         onSubmit={() => submitVenue(false)}
       >
         <TextField

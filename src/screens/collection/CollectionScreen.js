@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { generationImages } from '../../assets/artwork';
 import { Button } from '../../components/Button';
+import { CachedDataNotice } from '../../components/CachedDataNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
@@ -73,6 +74,7 @@ export function CollectionScreen({ navigation }) {
 
   return (
     <Screen header={header}>
+      <CachedDataNotice updatedAt={ownTops.dataUpdatedAt} />
       {refusedEdits.length > 0 && <RefusedEditsNotice edits={refusedEdits} />}
       {renderContent()}
     </Screen>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { CachedDataNotice } from '../../components/CachedDataNotice';
 import { NoticeBar } from '../../components/NoticeBar';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatDateTime } from '../../lib/formatTime';
 import { getErrorMessage } from '../../lib/getErrorMessage';
 import { joinDetails } from '../../lib/joinDetails';
 import { useServices } from '../../services/ServicesContext';
-import { colors } from '../../theme';
 
 /** Says why the result on screen may be old or imprecise, most important reason first. */
 export function NearbyNotice({ nearby, isPrecise }) {
@@ -14,11 +14,10 @@ export function NearbyNotice({ nearby, isPrecise }) {
   const { openAppSettings } = useServices();
   const isOnline = useIsOnline();
   const { searchedAt, isLastKnownPosition } = nearby.data;
-  const resultAge = t('nearby.cachedResult', { searchTime: formatDateTime(searchedAt) });
+  const resultAge = t('common.cachedAt', { time: formatDateTime(searchedAt) });
   const retryAction = { label: t('common.retry'), onPress: () => nearby.refetch() };
 
-  if (!isOnline)
-    return <NoticeBar icon="clock" color={colors.foregroundSecondary} message={resultAge} />;
+  if (!isOnline) return <CachedDataNotice updatedAt={searchedAt} />;
   if (nearby.error) {
     const message = joinDetails(getErrorMessage(nearby.error), resultAge);
     return <NoticeBar icon="warning" message={message} action={retryAction} />;

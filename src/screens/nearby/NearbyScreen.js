@@ -72,13 +72,19 @@ function NearbySearch({ isPrecise }) {
 export function NearbyScreen() {
   const { t } = useTranslation();
   const account = useAccount();
-  const locationAccess = useLocationAccess().data;
+  const accessQuery = useLocationAccess();
+  const locationAccess = accessQuery.data;
   const blocker = getNearbyBlocker({ account: account.data, locationAccess });
 
   function renderBlocker() {
     if (blocker === 'INTRODUCTION') return <NearbyIntroduction />;
     if (blocker !== 'LOADING') return <LocationBlocked blocker={blocker} />;
-    return <QueryState query={account} skeleton={<ListSkeleton heroHeight={320} rowCount={3} />} />;
+    return (
+      <QueryState
+        query={account.data ? accessQuery : account}
+        skeleton={<ListSkeleton heroHeight={320} rowCount={3} />}
+      />
+    );
   }
 
   if (!blocker) return <NearbySearch isPrecise={locationAccess.isPrecise} />;

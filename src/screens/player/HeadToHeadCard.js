@@ -1,30 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { joinDetails } from '../../lib/joinDetails';
 import { useHeadToHead } from '../../queries/usePlayer';
 import { colors, layout, spacing } from '../../theme';
 
 export function HeadToHeadCard({ opponent }) {
   const { t } = useTranslation();
-  const record = useHeadToHead(opponent.id).data;
+  const { data: record, error, refetch } = useHeadToHead(opponent.id);
+  const hasFailed = Boolean(error) && !record;
 
   function formatRecord() {
+    if (hasFailed) return joinDetails(t('common.loadFailed'), t('common.retry'));
     if (!record) return '—';
     return record.wins + record.losses > 0 ? t('stats.record', record) : t('player.noHeadToHead');
   }
 
+  const retryProps = hasFailed && { label: formatRecord(), onPress: () => refetch() };
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={styles.card} {...retryProps}>
       <Icon name="battle" color={colors.venue} />
-      <View style={layout.fill}>
-        <Text variant="control" color={colors.foregroundSecondary}>
-          {t('player.headToHead')}
-        </Text>
-      </View>
-      <Text variant="label">{formatRecord()}</Text>
+      <Text variant="control" color={colors.foregroundSecondary} style={layout.fill}>
+        {t('player.headToHead')}
+      </Text>
+      <Text
+        variant={hasFailed ? 'caption' : 'label'}
+        color={hasFailed ? colors.warning : undefined}
+      >
+        {formatRecord()}
+      </Text>
     </Card>
   );
 }

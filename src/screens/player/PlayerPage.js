@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CachedDataNotice } from '../../components/CachedDataNotice';
 import { InsetDivider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { NextPageState } from '../../components/NextPageState';
@@ -27,24 +28,25 @@ function Overview({ player, headerAction }) {
   const { t } = useTranslation();
   const isOwn = useIsOwnPlayer(player.id);
   const stats = usePlayerStats(player.id);
-  const earnedBadges = useBadges(player.id).data;
+  const badges = useBadges(player.id);
   const statsList = stats.data;
 
   return (
     <View style={styles.overview}>
+      <CachedDataNotice updatedAt={stats.dataUpdatedAt} />
       <ProfileHeader player={player} statsList={statsList} isOwn={isOwn} action={headerAction} />
       {isOwn ? <MyBattlesCard /> : <HeadToHeadCard opponent={player} />}
-      {statsList ? (
-        <GenerationStats player={player} statsList={statsList} isOwn={isOwn} />
+      {statsList && badges.data ? (
+        <>
+          <GenerationStats player={player} statsList={statsList} isOwn={isOwn} />
+          <BadgeSection player={player} statsList={statsList} earnedBadges={badges.data} />
+        </>
       ) : (
         <QueryState
           isInline
-          query={stats}
+          query={statsList ? badges : stats}
           skeleton={<ListSkeleton heroHeight={260} rowCount={2} />}
         />
-      )}
-      {statsList && earnedBadges && (
-        <BadgeSection player={player} statsList={statsList} earnedBadges={earnedBadges} />
       )}
       {isOwn ? <OwnCollectionPreview /> : <CollectionPreview player={player} />}
       <Section title={t('history.title')} style={layout.gutter} />

@@ -1,11 +1,12 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CachedDataNotice } from '../../components/CachedDataNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { NextPageState } from '../../components/NextPageState';
 import { QueryState } from '../../components/QueryState';
@@ -48,8 +49,6 @@ export function Leaderboard({ board, isOwnBoard }) {
   const leaderboard = useLeaderboard(board, { isPersisted: isOwnBoard });
   const rows = leaderboard.data;
   const items = useMemo(() => createRankItems(rows ?? []), [rows]);
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   // Indexes rather than rows, because live updates move rows without a scroll.
   const [visibleIndexes, setVisibleIndexes] = useState([0]);
@@ -87,8 +86,8 @@ export function Leaderboard({ board, isOwnBoard }) {
   if (rows.length === 0) return <EmptyLeaderboard board={board} />;
   return (
     <>
+      <CachedDataNotice updatedAt={leaderboard.dataUpdatedAt} />
       <FlashList
-        ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => (item.rank ? 'row' : 'podium')}

@@ -32,14 +32,14 @@ function Pedestal({ step: { color, height }, children }) {
 function PodiumStep({ step, row, isOwn, onPress }) {
   const { t } = useTranslation();
   const { rank, color, avatarSize } = step;
-  const position = t('ranks.position', { rank });
+  const rankLabel = t('ranks.position', { rank });
 
   if (!row) {
     return (
       <View style={styles.step}>
         <Caption>{t('ranks.vacant')}</Caption>
         <Pedestal step={{ ...step, color: colors.borderStrong }}>
-          <Caption>{position}</Caption>
+          <Caption>{rankLabel}</Caption>
         </Pedestal>
       </View>
     );
@@ -68,7 +68,7 @@ function PodiumStep({ step, row, isOwn, onPress }) {
           align="center"
           style={styles.details}
         >
-          {joinDetails(position, formatWinRate(row))}
+          {joinDetails(rankLabel, formatWinRate(row))}
         </Text>
       </Pedestal>
     </Touchable>

@@ -1,3 +1,4 @@
+import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountyGrid } from '../../components/CountyGrid';
@@ -21,6 +22,10 @@ export function RanksScreen({ navigation, route }) {
   const countySheet = useDisclosure();
   const ownPlayer = useOwnPlayer();
   const player = ownPlayer.data;
+
+  // Pressing the tab starts at the top again, so that opening it reads only the first page.
+  const [visitCount, countVisit] = useReducer((count) => count + 1, 0);
+  useEffect(() => navigation.addListener('tabPress', countVisit), [navigation]);
 
   if (!player) {
     return (
@@ -72,7 +77,7 @@ export function RanksScreen({ navigation, route }) {
         onChange={(selectedGeneration) => navigation.setParams({ generation: selectedGeneration })}
       />
       <Leaderboard
-        key={`${board.generation}:${board.county}`}
+        key={`${board.generation}:${board.county}:${visitCount}`}
         board={board}
         isOwnBoard={board.county === null || board.county === player.county}
       />

@@ -1,7 +1,7 @@
 import { formatNumber, formatWinRate } from '../../lib/formatStats';
 import { i18n } from '../../locales';
 
-export const PODIUM_SIZE = 3;
+const PODIUM_SIZE = 3;
 
 /** The list's items: the podium with the first three `rows`, then one item for each other row. */
 export function createRankItems(rows) {

@@ -34,7 +34,7 @@ export function SignInArtwork({ size }) {
   return (
     <View aria-hidden style={[layout.center, { width: size, height: size }]}>
       <Glow color={colors.accent} opacity={0.26} style={{ inset: -size * 0.25 }} />
-      <Dial size={size} color={colors.accent} />
+      <Dial size={size} color={colors.accent} ringRatios={[0.42, 0.71]} />
       <Image source={logoImage} style={{ width: size * 0.54, height: size * 0.54 }} />
       {GENERATIONS.map((generation, generationIndex) => (
         <OrbitingTop

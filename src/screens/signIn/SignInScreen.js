@@ -34,7 +34,7 @@ export function SignInScreen() {
         )}
       </View>
 
-      <View style={styles.pitch}>
+      <View style={styles.introduction}>
         <Wordmark />
         <Text variant="heading" align="center">
           {t('signIn.tagline')}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: spacing.gutter, overflow: 'hidden' },
   cornerGlow: { top: '40%', left: '35%', right: '-65%' },
   artworkArea: { flex: 4, alignItems: 'center', justifyContent: 'flex-end', marginTop: spacing.lg },
-  pitch: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  introduction: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   actions: { gap: spacing.md },
   googleLogo: { width: 20, height: 20 },
   privacyNote: { ...layout.tightRow, justifyContent: 'center' },

@@ -7,7 +7,6 @@ import { GenerationTag } from '../../../components/Tag';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useSound } from '../../../hooks/useSound';
 import { playTapHaptic } from '../../../lib/haptics';
-import { useSettingsStore } from '../../../store/settingsStore';
 import { colors, layout, radius, spacing } from '../../../theme';
 import { Clock } from '../room/Clock';
 import { useRoom } from '../room/RoomContext';
@@ -18,11 +17,9 @@ import { LaunchCountdown } from './LaunchCountdown';
 export function ArenaStage() {
   const { t } = useTranslation();
   const { battle, isParticipant } = useRoom();
-  const isMusicEnabled = useSettingsStore((state) => state.isMusicEnabled) && isParticipant;
-  const isSoundEnabled = useSettingsStore((state) => state.isSoundEnabled) && isParticipant;
-  useSound('music', { isEnabled: isMusicEnabled, shouldAutoPlay: true });
-  const playLaunch = useSound('launch', { isEnabled: isSoundEnabled });
-  const playClash = useSound('clash', { isEnabled: isSoundEnabled });
+  useSound('music', { isEnabled: isParticipant });
+  const playLaunch = useSound('launch', { isEnabled: isParticipant });
+  const playClash = useSound('clash', { isEnabled: isParticipant });
   const countdown = useDisclosure();
   const impact = useSharedValue(0);
 

@@ -4,16 +4,17 @@ import { IconButton } from '../../../components/IconButton';
 import { updateSettings, useSettingsStore } from '../../../store/settingsStore';
 import { colors } from '../../../theme';
 
-/** Switches both audio settings, so that the room and Settings always agree. */
 export function MuteButton() {
   const { t } = useTranslation();
-  const isMuted = useSettingsStore((state) => !state.isMusicEnabled && !state.isSoundEnabled);
+  const { isMuted, isMusicEnabled, isSoundEnabled } = useSettingsStore();
+  // With both settings off there is nothing to mute.
+  if (!isMusicEnabled && !isSoundEnabled) return null;
   return (
     <IconButton
       icon={isMuted ? 'muted' : 'sound'}
       color={isMuted ? colors.foregroundTertiary : colors.accent}
       label={t(isMuted ? 'arena.unmute' : 'arena.mute')}
-      onPress={() => updateSettings({ isMusicEnabled: isMuted, isSoundEnabled: isMuted })}
+      onPress={() => updateSettings({ isMuted: !isMuted })}
     />
   );
 }

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
+import { QueryState } from '../../../components/QueryState';
 import { Sheet } from '../../../components/Sheet';
+import { ListSkeleton } from '../../../components/Skeleton';
 import { GenerationTag } from '../../../components/Tag';
 import { useLocationAccess } from '../../../queries/useLocationAccess';
 import { useNearby } from '../../../queries/useNearby';
@@ -15,12 +17,21 @@ const MAX_CANDIDATE_COUNT = 30;
 /** Lists the nearest players for `battle`, with those who play its generation first. */
 export function InviteNearbySheet({ battle, onClose }) {
   const { t } = useTranslation();
-  const nearby = useNearby({ isEnabled: useLocationAccess().data?.isGranted === true });
+  const isLocationGranted = useLocationAccess().data?.isGranted === true;
+  const nearby = useNearby({ isEnabled: isLocationGranted });
   const hasGeneration = (player) => player.generations.includes(battle.generation);
   const candidates = (nearby.data?.players ?? [])
     .filter(({ id }) => !battle.participantIds.includes(id))
     .sort((left, right) => hasGeneration(right) - hasGeneration(left))
     .slice(0, MAX_CANDIDATE_COUNT);
+
+  function renderEmptyState() {
+    if (!isLocationGranted)
+      return <EmptyState isInline icon="locationOff" title={t('locationAccess.deniedTitle')} />;
+    if (!nearby.data)
+      return <QueryState isInline query={nearby} skeleton={<ListSkeleton rowCount={3} />} />;
+    return <EmptyState isInline icon="radar" title={t('invitations.noCandidates')} />;
+  }
 
   return (
     <Sheet title={t('invitations.inviteNearby')} onClose={onClose}>
@@ -37,13 +48,7 @@ export function InviteNearbySheet({ battle, onClose }) {
             trailing={<InviteButton battleId={battle.id} invitee={player} />}
           />
         ))}
-        {candidates.length === 0 && (
-          <EmptyState
-            isInline
-            icon="radar"
-            title={t(nearby.isFetching ? 'nearby.searching' : 'invitations.noCandidates')}
-          />
-        )}
+        {candidates.length === 0 && renderEmptyState()}
       </View>
     </Sheet>
   );

@@ -13,9 +13,9 @@ import { Caption } from '../../../components/Text';
 import { VenueMarker } from '../../../components/VenueMarker';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { formatDistance } from '../../../lib/formatDistance';
-import { formatStartTime } from '../../../lib/formatTime';
+import { formatBattleTime } from '../../../lib/formatBattleTime';
 import { useSession } from '../../../queries/SessionContext';
-import { useBattleTasks } from '../../../queries/useBattleTasks';
+import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { useNearby } from '../../../queries/useNearby';
 import { colors, layout } from '../../../theme';
 import { InviteButton } from './InviteButton';
@@ -41,11 +41,7 @@ function InvitePlayerSheet({ invitee, venues, onChooseVenue, onClose }) {
               key={battle.id}
               title={battle.venueName}
               titleAccessory={<GenerationTag generation={battle.generation} />}
-              subtitle={
-                battle.type === 'INSTANT'
-                  ? t('battle.types.INSTANT')
-                  : formatStartTime(battle.startAt)
-              }
+              subtitle={formatBattleTime(battle)}
               trailing={<InviteButton battleId={battle.id} invitee={invitee} />}
             />
           ))}

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Caption, Text } from '../../../components/Text';
 import { joinDetails } from '../../../lib/joinDetails';
-import { useBattleTasks } from '../../../queries/useBattleTasks';
+import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { colors, layout, sizes, spacing } from '../../../theme';
 
 function useMyBattlesLink() {

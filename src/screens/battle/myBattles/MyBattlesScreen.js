@@ -15,10 +15,10 @@ import { formatStartTime } from '../../../lib/formatTime';
 import { joinDetails } from '../../../lib/joinDetails';
 import { useSession } from '../../../queries/SessionContext';
 import { useEndedBattles } from '../../../queries/useBattle';
-import { useBattleTasks } from '../../../queries/useBattleTasks';
+import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { colors, layout, spacing } from '../../../theme';
 import { BattleCard } from '../BattleCard';
-import { BATTLE_STATE_COLORS } from '../battleStyles';
+import { BATTLE_STATE_COLORS } from '../battleStateColors';
 import { useInvitationTitle } from './useInvitationTitle';
 
 function InvitationCard({ invitation }) {

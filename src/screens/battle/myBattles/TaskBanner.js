@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticeBar } from '../../../components/NoticeBar';
 import { formatTimeLeft } from '../../../lib/formatDuration';
 import { joinDetails } from '../../../lib/joinDetails';
-import { useBattleTasks } from '../../../queries/useBattleTasks';
+import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { colors } from '../../../theme';
 import { useInvitationTitle } from './useInvitationTitle';
 

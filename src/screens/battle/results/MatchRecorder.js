@@ -45,17 +45,13 @@ function WinnerButton({ player, matches, onPress }) {
   );
 }
 
-/** Lets the host append to and undo the draft `matches`. Needs at least two participants. */
+/** Lets the host append to and undo the draft `matches`. */
 export function MatchRecorder({ matches, onChange }) {
   const { t } = useTranslation();
   const { battle, getPlayer } = useRoom();
   const { participantIds } = battle;
   const pairSheet = useDisclosure();
-  const [chosenIds, setChosenIds] = useState([]);
-  // Also covers the first render, and a chosen player who has deleted their account.
-  const pairIds = [...new Set([...chosenIds, ...participantIds])]
-    .filter((id) => participantIds.includes(id))
-    .slice(0, 2);
+  const [pairIds, setPairIds] = useState(participantIds.slice(0, 2));
 
   function renderWinnerButton(winnerId, loserId) {
     function recordMatch() {
@@ -99,7 +95,7 @@ export function MatchRecorder({ matches, onChange }) {
         <PairSheet
           players={participantIds.map(getPlayer)}
           pairIds={pairIds}
-          onChange={setChosenIds}
+          onChange={setPairIds}
           onClose={pairSheet.close}
         />
       )}
@@ -112,5 +108,5 @@ const styles = StyleSheet.create({
   winnerButton: { flex: 1, alignItems: 'center', gap: spacing.xs / 2 },
   nickname: { maxWidth: '100%', marginTop: spacing.xs },
   stamp: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  versus: { fontStyle: 'italic', fontWeight: '800' },
+  versus: { fontWeight: '800', transform: [{ rotate: '-9deg' }] },
 });

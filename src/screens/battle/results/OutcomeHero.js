@@ -11,7 +11,6 @@ import { Text } from '../../../components/Text';
 import { useSound } from '../../../hooks/useSound';
 import { formatNumber, formatPointChange } from '../../../lib/formatStats';
 import { playSuccessHaptic } from '../../../lib/haptics';
-import { useSettingsStore } from '../../../store/settingsStore';
 import { colors, spacing } from '../../../theme';
 import { useRoom } from '../room/RoomContext';
 
@@ -33,9 +32,8 @@ export function OutcomeHero({ outcome: { pointsBefore, pointsAfter } }) {
   const result = getResult(battle, playerId);
   const color = RESULT_COLORS[result];
 
-  const isSoundEnabled = useSettingsStore((state) => state.isSoundEnabled);
   const shouldCelebrate = hasJustEnded && result === 'WIN';
-  const playVictory = useSound('victory', { isEnabled: isSoundEnabled && shouldCelebrate });
+  const playVictory = useSound('victory', { isEnabled: shouldCelebrate });
   useEffect(() => {
     if (!shouldCelebrate) return;
     playVictory();

@@ -15,7 +15,7 @@ function RematchButton({ battle }) {
   const navigation = useNavigation();
   const [battleId] = useState(randomUUID);
   const createBattle = useCreateBattle();
-  const { id: previousBattleId, venueId, generation, maxPlayers, rematchBattleId } = battle;
+  const { id: previousBattleId, venueId, generation, maxPlayers } = battle;
 
   function startRematch() {
     createBattle.mutate(
@@ -26,7 +26,7 @@ function RematchButton({ battle }) {
 
   return (
     <Button
-      label={t(rematchBattleId ? 'room.joinRematch' : 'room.rematch')}
+      label={t('room.rematch')}
       isBusy={createBattle.isPending}
       onPress={startRematch}
       style={layout.fill}

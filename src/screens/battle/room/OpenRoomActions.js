@@ -5,9 +5,9 @@ import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { Footer } from '../../../components/Footer';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
-import { playTapHaptic } from '../../../lib/haptics';
+import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { useRoomAction } from '../../../queries/useBattleActions';
-import { useDeclineInvitation, useReceivedInvitations } from '../../../queries/useInvitations';
+import { useDeclineInvitation } from '../../../queries/useInvitations';
 import { layout } from '../../../theme';
 import { useSafetyNote } from '../../safety/useSafetyNote';
 import { useRoom } from './RoomContext';
@@ -22,7 +22,7 @@ function useActionButton(action) {
     buttonProps: {
       isDisabled: reason !== null,
       isBusy: mutation.isPending,
-      onPress: () => mutation.mutate(undefined, { onSuccess: playTapHaptic }),
+      onPress: () => mutation.mutate(),
     },
   };
 }
@@ -74,11 +74,11 @@ function ParticipantActions() {
 
 function VisitorActions() {
   const { t } = useTranslation();
-  const { battle, nowMs } = useRoom();
+  const { battle } = useRoom();
   const join = useActionButton('JOIN');
   const { enterBattle, safetySheet } = useSafetyNote(join.buttonProps.onPress);
   const decline = useDeclineInvitation();
-  const isInvited = useReceivedInvitations(nowMs).some(({ battleId }) => battleId === battle.id);
+  const isInvited = useBattleTasks().invitations.some(({ battleId }) => battleId === battle.id);
   return (
     <Footer note={join.note}>
       {isInvited && (

@@ -14,7 +14,7 @@ import { Caption, Text } from '../../../components/Text';
 import { VenueMarker } from '../../../components/VenueMarker';
 import { formatStartTime } from '../../../lib/formatTime';
 import { colors, generationColors, layout, spacing } from '../../../theme';
-import { BATTLE_STATE_COLORS } from '../battleStyles';
+import { BATTLE_STATE_COLORS } from '../battleStateColors';
 import { Clock } from './Clock';
 import { useRoom } from './RoomContext';
 

@@ -1,8 +1,4 @@
-import {
-  MAX_MATCHES_PER_BATTLE,
-  MAX_PAIR_MATCHES_PER_DAY,
-  MIN_BATTLE_PLAYERS,
-} from '@gatuo/functions/domain';
+import { MAX_MATCHES_PER_BATTLE, MAX_PAIR_MATCHES_PER_DAY } from '@gatuo/functions/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
@@ -30,14 +26,10 @@ function getHostNote(t, matchCount) {
 
 function HostRoom() {
   const { t } = useTranslation();
-  const { id: battleId, participantIds } = useRoom().battle;
+  const battleId = useRoom().battle.id;
   const submitResults = useSubmitMatchResults();
   const submitSheet = useDisclosure();
-  // A player who deletes their account leaves the battle, and their matches cannot be submitted.
-  const matches = useMatchDraft(battleId).filter(
-    ({ winnerId, loserId }) =>
-      participantIds.includes(winnerId) && participantIds.includes(loserId),
-  );
+  const matches = useMatchDraft(battleId);
   const matchCount = matches.length;
 
   return (
@@ -73,17 +65,15 @@ function HostRoom() {
 
 export function StartedRoom() {
   const { t } = useTranslation();
-  const { battle, isHost, isParticipant } = useRoom();
-  if (isHost && battle.participantIds.length >= MIN_BATTLE_PLAYERS) return <HostRoom />;
-
-  const guestNoteKey = isParticipant ? 'arena.participantNote' : 'arena.visitorNote';
+  const { isHost, isParticipant } = useRoom();
+  if (isHost) return <HostRoom />;
   return (
     <>
       <RoomBody>
         <ArenaStage />
         <ParticipantGrid />
       </RoomBody>
-      <Footer note={t(isHost ? 'results.noOpponents' : guestNoteKey)} />
+      <Footer note={t(isParticipant ? 'arena.participantNote' : 'arena.visitorNote')} />
     </>
   );
 }

@@ -1,8 +1,12 @@
+import { getDistanceMeters } from '@gatuo/functions/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { VenueMarker } from '../../../components/VenueMarker';
 import { createFittedCamera } from '../../../lib/mapScene';
 import { useServices } from '../../../services/ServicesContext';
 import { layout, spacing } from '../../../theme';
@@ -11,6 +15,8 @@ import { MapUnavailable } from './MapUnavailable';
 import { createClusterIndex, createNearbyScene, expandCluster } from './nearbyScene';
 import { SelectionCard } from './SelectionCard';
 
+const REFIT_DISTANCE_METERS = 1000;
+
 export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
@@ -18,6 +24,13 @@ export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) 
   const [camera, setCamera] = useState(() => createFittedCamera(center, size));
   const [zoom, setZoom] = useState(Math.floor(camera.zoom));
   const [selectedKey, setSelectedKey] = useState(null);
+
+  // The first centre can be from the cache, and from another city.
+  const [fittedCenter, setFittedCenter] = useState(center);
+  if (getDistanceMeters(fittedCenter, center) > REFIT_DISTANCE_METERS) {
+    setFittedCenter(center);
+    setCamera(createFittedCamera(center, size));
+  }
 
   const allItems = useMemo(() => [...items.players, ...items.venues], [items]);
   const clusterIndex = useMemo(() => createClusterIndex(allItems), [allItems]);
@@ -60,6 +73,15 @@ export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) 
             onPress={() => setCamera(createFittedCamera(center, size))}
           />
         </View>
+        {allItems.length === 0 && (
+          <Card>
+            <ListRow
+              leading={<VenueMarker />}
+              title={t('nearby.emptyAreaTitle')}
+              subtitle={t('nearby.emptyAreaMessage')}
+            />
+          </Card>
+        )}
         {selectedItem && <SelectionCard item={selectedItem} onPress={onOpenItem} />}
       </View>
     </View>

@@ -116,9 +116,9 @@ test('a loading error offers the radar', async () => {
   expect(screen.getByRole('button', { name: '改用雷達' })).toBeOnTheScreen();
 });
 
-test('a tile error after the map has loaded keeps the map', async () => {
+test('a tile error after the style has loaded keeps the map', async () => {
   await renderMap();
-  act(() => getMapProps().onDidFinishLoadingMap());
+  act(() => getMapProps().onDidFinishLoadingStyle());
   act(() => getMapProps().onMapLoadingError());
   expect(screen.queryByRole('button', { name: '改用雷達' })).toBeNull();
 });

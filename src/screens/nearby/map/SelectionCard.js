@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { GenerationTag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
-import { formatStartTime } from '../../../lib/formatTime';
+import { formatBattleTime } from '../../../lib/formatBattleTime';
 import { joinDetails } from '../../../lib/joinDetails';
 import { colors, layout, spacing } from '../../../theme';
 import { NearbyItemIcon } from '../NearbyItemIcon';
@@ -16,15 +16,13 @@ import { formatItemDistance, formatItemLabel, hasOpenBattle } from '../nearbyIte
 function BattleSummary({ battle }) {
   const { t } = useTranslation();
   const seatCount = battle.maxPlayers - battle.participantCount;
-  const startTime =
-    battle.type === 'INSTANT' ? t('battle.types.INSTANT') : formatStartTime(battle.startAt);
   return (
     <>
       <Divider />
       <View style={styles.battle}>
         <GenerationTag generation={battle.generation} />
         <Text variant="control" style={layout.fill}>
-          {joinDetails(startTime, t('battle.seatCount', battle))}
+          {joinDetails(formatBattleTime(battle), t('battle.seatCount', battle))}
         </Text>
         <Text variant="tag" color={seatCount > 0 ? colors.accent : colors.foregroundTertiary}>
           {seatCount > 0 ? t('nearbyMap.freeSeats', { seatCount }) : t('nearbyMap.full')}

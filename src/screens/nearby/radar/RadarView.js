@@ -8,7 +8,7 @@ import { NearbyListSheet } from './NearbyListSheet';
 import { Radar } from './Radar';
 
 const MIN_SHEET_HEIGHT = 68;
-// An empty area gives the sheet enough room for its invitation.
+// An empty area gives the sheet enough room for its empty state.
 const EMPTY_SHEET_HEIGHT_RATIO = 0.45;
 const MIN_RADAR_SIZE = 140;
 

@@ -19,7 +19,7 @@ import { useGalleryPhotos } from './useGalleryPhotos';
 const ADD_TILE_WIDTH = 84;
 const GALLERY_HEIGHT = 168;
 // With several photos, the edge of the next one shows that the row scrolls.
-const NEXT_PHOTO_PEEK = 28;
+const NEXT_PHOTO_VISIBLE_WIDTH = 28;
 
 export function VenueGallery({ venue }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function VenueGallery({ venue }) {
   const listWidth = useWindowDimensions().width - 2 * spacing.gutter - ADD_TILE_WIDTH - spacing.sm;
   const tileStyle = [
     styles.tile,
-    { width: photos.length > 1 ? listWidth - NEXT_PHOTO_PEEK : listWidth },
+    { width: photos.length > 1 ? listWidth - NEXT_PHOTO_VISIBLE_WIDTH : listWidth },
   ];
 
   function renderPhoto({ item: photo, index: photoIndex }) {
@@ -64,7 +64,9 @@ export function VenueGallery({ venue }) {
           <Card style={tileStyle}>
             <Glow color={colors.venue} />
             <VenueMarker size={56} />
-            <Caption color={colors.foregroundSecondary}>{t('venuePhotos.empty')}</Caption>
+            <Caption color={colors.foregroundSecondary}>
+              {t(venue.photoKeys ? 'venuePhotos.empty' : 'venuePhotos.notLoaded')}
+            </Caption>
           </Card>
         }
       />

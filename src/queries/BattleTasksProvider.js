@@ -1,4 +1,5 @@
 import { getMatchesAwaitingPlayer, SECOND_MS } from '@gatuo/functions/domain';
+import { createContext, useContext } from 'react';
 
 import { useNow } from '../hooks/useNow';
 import { useSession } from './SessionContext';
@@ -7,8 +8,10 @@ import { useReceivedInvitations } from './useInvitations';
 
 const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
 
-/** What waits for the player's answer. There are no push notifications, so the app must show it. */
-export function useBattleTasks() {
+const BattleTasksContext = createContext(null);
+
+/** Listens, once for all screens, for what waits for the player's answer. There is no push. */
+export function BattleTasksProvider({ children }) {
   const { playerId } = useSession();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const activeBattles = useActiveBattles().data ?? [];
@@ -16,11 +19,14 @@ export function useBattleTasks() {
   const awaitingBattles = activeBattles.filter(
     (battle) => getMatchesAwaitingPlayer(battle, playerId).length > 0,
   );
-  return {
-    nowMs,
-    activeBattles,
-    awaitingBattles,
-    invitations,
-    taskCount: awaitingBattles.length + invitations.length,
-  };
+  const taskCount = awaitingBattles.length + invitations.length;
+  return (
+    <BattleTasksContext value={{ nowMs, activeBattles, awaitingBattles, invitations, taskCount }}>
+      {children}
+    </BattleTasksContext>
+  );
+}
+
+export function useBattleTasks() {
+  return useContext(BattleTasksContext);
 }
