@@ -11,10 +11,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/ToastHost';
 import { i18n } from './src/locales';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { removePersistedCache } from './src/queries/cachePersistence';
 import { useDeviceStateSync } from './src/queries/useDeviceStateSync';
 import { CrashScreen } from './src/screens/crash/CrashScreen';
 import { ServicesContext } from './src/services/ServicesContext';
 import { hydrateStores } from './src/store/createPersistedStore';
+import { getCurrentPlayerId } from './src/store/sessionStore';
 import { colors } from './src/theme';
 
 SplashScreen.preventAutoHideAsync();
@@ -41,6 +43,8 @@ export function App({ services }) {
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
                 onError={(error) => services.crashReporter.reportError(error)}
+                // Cached data that caused the crash would otherwise cause it again at every start.
+                onReset={() => removePersistedCache(getCurrentPlayerId())}
               >
                 {isHydrated && <RootNavigator />}
                 <ToastHost />

@@ -10,6 +10,7 @@ import {
   openApp,
   openTab,
   restartOffline,
+  restartWithDamagedCache,
   setOffline,
   signIn,
   signInAsNewPlayer,
@@ -125,6 +126,13 @@ test('a revoked device whose listener is down signs out at its next refused call
   await openTab(page, '我的');
   await openTab(page, '附近');
   await expect(getText(page, REVOKED_NOTICE)).toBeVisible();
+});
+
+test('the crash screen recovers from a damaged cache', async ({ page }) => {
+  await signInAsNewPlayer(page);
+  await restartWithDamagedCache(page);
+  await getButton(page, '重新開始').click();
+  await expect(getText(page, /5 公里內 0 位玩家/)).toBeVisible();
 });
 
 test('signing out removes the position from the radar', async ({ page }) => {

@@ -6,6 +6,7 @@ import {
   getText,
   openApp,
   openSignOutSheet,
+  restartWithDamagedCache,
   signIn,
   signInAsNewPlayer,
   test,
@@ -29,6 +30,13 @@ test('profile setup', async ({ page }) => {
   await page.getByLabel('暱稱').fill('宇');
   await getButton(page, '開始尬陀').click();
   await captureState(page, 'profile-setup-invalid');
+});
+
+test('crash', async ({ page }) => {
+  await signInAsNewPlayer(page);
+  await restartWithDamagedCache(page);
+  await expect(getButton(page, '重新開始')).toBeVisible();
+  await captureState(page, 'crash');
 });
 
 test('signing out', async ({ page }) => {

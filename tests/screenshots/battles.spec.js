@@ -12,7 +12,7 @@ import {
 import { hostStartedBattle, recordWin } from '../support/browserBattles.js';
 import { openVenue, openVenueFromList } from '../support/browserVenues.js';
 import { db, writeDocuments } from '../support/db.js';
-import { captureState } from '../support/screenshots.js';
+import { captureState, createNickname } from '../support/screenshots.js';
 import { buildBattle } from '../support/testData.js';
 import { createTestVenue } from '../support/testVenues.js';
 
@@ -78,7 +78,7 @@ for (const [role, getParticipantIds] of Object.entries(PARTICIPANTS_BY_ROLE)) {
     });
     let participantIds;
     await openVenue(page, venue, {
-      profile: { nickname: `旋風${battle.id.slice(0, 4)}` },
+      profile: { nickname: createNickname('疾風小宇') },
       prepare: ({ id }) => {
         participantIds = getParticipantIds(id);
         return writeDocuments(db, 'battles', [
@@ -136,7 +136,8 @@ test('no battles', async ({ page }) => {
 });
 
 test('recording', async ({ page }) => {
-  const { host, opponents } = await hostStartedBattle(page, { opponentCount: 2 });
+  const nicknames = ['疾風小宇', '烈火阿豪', '鋼鐵小晴'].map(createNickname);
+  const { host, opponents } = await hostStartedBattle(page, { opponentCount: 2, nicknames });
   await recordWin(page, opponents[0]);
   await recordWin(page, host);
   await captureState(page, 'room-recording');

@@ -5,7 +5,9 @@ import {
   getSheet,
   getText,
   openTab,
+  removeCachedQueries,
   setOffline,
+  stallServer,
   signInAsDemoPlayer,
   signInAsNewPlayer,
   test,
@@ -76,14 +78,17 @@ test('unsynced edits', async ({ page }) => {
 
 test('loading', async ({ page }) => {
   await signInAsNewPlayer(page);
-  await page.route('**/google.firestore.v1.Firestore/**', () => {});
-  await page.addInitScript(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith('gatuo.cache'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
+  await stallServer(page);
+  await removeCachedQueries(page);
   await page.reload();
   await openTab(page, '收藏');
   await expect(getControl(page, 'progressbar', '載入中').first()).toBeVisible();
   await captureState(page, 'collection-loading');
+  await openTab(page, '排行');
+  await captureState(page, 'ranks-loading');
+  await openTab(page, '我的');
+  await expect(getButton(page, '再試一次')).toBeVisible();
+  await captureState(page, 'me-error');
+  await setOffline(page, true);
+  await captureState(page, 'me-offline-without-cache');
 });

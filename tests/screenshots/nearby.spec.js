@@ -8,7 +8,9 @@ import {
   signInAsNewPlayer,
   test,
 } from '../support/browser.js';
+import { db, writeDocuments } from '../support/db.js';
 import { captureState } from '../support/screenshots.js';
+import { buildPlayerLocation } from '../support/testData.js';
 
 const EMPTY_AREA_TEXT = '這一帶還沒有人開場';
 
@@ -54,6 +56,23 @@ for (const [name, scenario, expectedText] of SCENARIOS) {
     await captureState(page, name);
   });
 }
+
+test('an empty map', async ({ page }) => {
+  await signInAsNewPlayer(page);
+  await getControl(page, 'radio', '地圖').click();
+  await expect(getButton(page, '回到我的位置')).toBeVisible();
+  await captureState(page, 'nearby-map-empty');
+});
+
+test('a deleted player', async ({ page }) => {
+  await signInAsNewPlayer(page, {
+    prepare: ({ position }) =>
+      writeDocuments(db, 'playerLocations', [buildPlayerLocation(position)]),
+  });
+  await getButton(page, /^玩家 /).click();
+  await expect(getText(page, '已刪除的玩家')).toBeVisible();
+  await captureState(page, 'player-deleted');
+});
 
 test('failures', async ({ page }) => {
   await page.route('**/searchNearby', (route) => route.abort());

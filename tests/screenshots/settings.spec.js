@@ -12,12 +12,12 @@ import {
   test,
 } from '../support/browser.js';
 import { openVenue, openVenueFromList } from '../support/browserVenues.js';
-import { captureState } from '../support/screenshots.js';
+import { captureState, createNickname } from '../support/screenshots.js';
 import { createTestVenue } from '../support/testVenues.js';
 
 test('settings', async ({ page }) => {
   await signInAsNewPlayer(page, {
-    profile: { nickname: `旋風阿宇${String(Date.now()).slice(-3)}` },
+    profile: { nickname: createNickname('疾風小宇') },
   });
   await openSettings(page);
   await captureState(page, 'settings');

@@ -11,7 +11,7 @@ import {
   test,
 } from '../support/browser.js';
 import { playMatches, scrollBy } from '../support/browserStats.js';
-import { captureState } from '../support/screenshots.js';
+import { captureState, createNickname } from '../support/screenshots.js';
 
 test('own page', async ({ page }) => {
   await signInAsDemoPlayer(page);
@@ -48,7 +48,7 @@ test('ranks and another player', async ({ page }) => {
 
 test('a new player', async ({ page }) => {
   const player = await signInAsNewPlayer(page, {
-    profile: { nickname: `十六個字的超長暱稱測試${String(Date.now()).slice(-5)}`, county: 'PEN' },
+    profile: { nickname: createNickname('剛好有十六個字的超級長暱稱'), county: 'PEN' },
   });
   await openTab(page, '我的');
   await captureState(page, 'me-new');

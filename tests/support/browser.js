@@ -4,14 +4,23 @@ import { closeTestClients, createTestPlayer } from './testPlayers.js';
 
 export const DEMO_EMAIL = 'xiaoyu@example.com';
 
+/** Unloading makes the SDK end its streams, which the emulator would otherwise keep serving. */
+async function closeListeners(page) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await setOffline(page, false);
+  await page.goto('about:blank');
+}
+
 /** Fails a test whose page throws, and adds `openDevice()` for a second, independent device. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+  page: async ({ page }, runTest, testInfo) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     await runTest(page);
     await closeTestClients();
     expect(pageErrors).toEqual([]);
+    // After a failure the page stays, for Playwright's screenshot.
+    if (testInfo.status === 'passed') await closeListeners(page);
   },
   openDevice: async ({ browser }, runTest) => {
     const contexts = [];
@@ -19,7 +28,10 @@ export const test = baseTest.extend({
       contexts.push(await browser.newContext());
       return contexts.at(-1).newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      await closeListeners(context.pages()[0]);
+      await context.close();
+    }
   },
 });
 
@@ -120,6 +132,33 @@ export async function waitForCachedQuery(page, text) {
         ([key, value]) => key.startsWith('gatuo.cache') && value.includes(expectedText),
       ),
     text,
+  );
+}
+
+/** Leaves every request to the emulators unanswered, while the device still reports a network. */
+export function stallServer(page) {
+  const { origin } = new URL(page.url());
+  return page.route(
+    (url) => url.origin !== origin,
+    () => {},
+  );
+}
+
+/** Restarts once with a cached nearby result that the app cannot draw. */
+export async function restartWithDamagedCache(page) {
+  await waitForCachedQuery(page, 'searchedAt');
+  await page.addInitScript(() => {
+    const cacheKey = Object.keys(localStorage).find((key) => key.startsWith('gatuo.cache'));
+    localStorage[cacheKey] = localStorage[cacheKey].replace('"venues":[]', '"venues":null');
+  });
+  await page.reload();
+}
+
+export function removeCachedQueries(page) {
+  return page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('gatuo.cache'))
+      .forEach((key) => localStorage.removeItem(key)),
   );
 }
 

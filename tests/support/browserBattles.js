@@ -15,7 +15,10 @@ export async function createInstantBattle(page, { id: hostId }) {
   await getButton(page, '開房等對手').click();
   await acceptSafetyNote(page);
   await expect(getButton(page, '取消對戰')).toBeVisible();
-  const battles = await db.collection('battles').where('participantIds', 'array-contains', hostId).get();
+  const battles = await db
+    .collection('battles')
+    .where('participantIds', 'array-contains', hostId)
+    .get();
   return battles.docs[0].id;
 }
 
@@ -27,12 +30,16 @@ export async function joinFromVenue(page, { isFirstBattle }) {
 }
 
 /** Signs in a host and starts a battle against `opponentCount` players who have no browser. */
-export async function hostStartedBattle(page, { opponentCount = 1 } = {}) {
-  const host = await openVenue(page, await createTestVenue(), { profile: { county: 'LIE' } });
+export async function hostStartedBattle(page, { opponentCount = 1, nicknames = [] } = {}) {
+  const host = await openVenue(page, await createTestVenue(), {
+    profile: { county: 'LIE', nickname: nicknames[0] },
+  });
   const battleId = await createInstantBattle(page, host);
   const opponents = [];
   for (let opponentIndex = 0; opponentIndex < opponentCount; opponentIndex += 1) {
-    opponents.push(await createTestPlayer({ county: 'LIE' }));
+    opponents.push(
+      await createTestPlayer({ county: 'LIE', nickname: nicknames[opponentIndex + 1] }),
+    );
     await opponents[opponentIndex].call('joinBattle', { battleId });
   }
   await getButton(page, '開始對戰').click();

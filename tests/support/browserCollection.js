@@ -1,25 +1,35 @@
 import { db, writeDocuments } from './db.js';
-import { expect, getButton, getText, openTab, signInAsNewPlayer, waitForCachedQuery } from './browser.js';
+import {
+  expect,
+  getButton,
+  getText,
+  openTab,
+  signInAsNewPlayer,
+  waitForCachedQuery,
+} from './browser.js';
 import { createUniqueId } from './testData.js';
 
-/** Signs in with tops named 陀螺1, 陀螺2, ... (newest first) and opens the cached collection. */
-export async function openCollection(page, { topCount = 1, pinCount = 0, partsText, ...scenario } = {}) {
+/** Tops named 陀螺1, 陀螺2, ..., newest first, of which the first `pinCount` are pinned. */
+export function buildTops(ownerId, { topCount = 1, pinCount = 0, partsText }) {
+  return Array.from({ length: topCount }, (_, topIndex) => ({
+    id: createUniqueId(),
+    ownerId,
+    name: `陀螺${topIndex + 1}`,
+    generation: topIndex % 2 === 0 ? 'X' : 'BURST',
+    partsText: partsText ?? `固鎖 ${topIndex + 1}-60`,
+    photoKey: null,
+    pinned: topIndex < pinCount,
+    pinIndex: topIndex < pinCount ? topIndex : null,
+    createdAt: Date.now() - topIndex * 1000,
+  }));
+}
+
+/** Signs in with `buildTops` and opens the cached collection. */
+export async function openCollection(page, { topCount, pinCount, partsText, ...scenario } = {}) {
   const player = await signInAsNewPlayer(page, {
     ...scenario,
-    prepare: ({ id }) => {
-      const tops = Array.from({ length: topCount }, (_, topIndex) => ({
-        id: createUniqueId(),
-        ownerId: id,
-        name: `陀螺${topIndex + 1}`,
-        generation: topIndex % 2 === 0 ? 'X' : 'BURST',
-        partsText: partsText ?? `固鎖 ${topIndex + 1}-60`,
-        photoKey: null,
-        pinned: topIndex < pinCount,
-        pinIndex: topIndex < pinCount ? topIndex : null,
-        createdAt: Date.now() - topIndex * 1000,
-      }));
-      return writeDocuments(db, 'tops', tops);
-    },
+    prepare: ({ id }) =>
+      writeDocuments(db, 'tops', buildTops(id, { topCount, pinCount, partsText })),
   });
   await openTab(page, '收藏');
   await waitForCachedQuery(page, 'ownTops');

@@ -25,7 +25,9 @@ export async function clearLeaderboard({ county, generation }) {
     .where('county', '==', county)
     .where('generation', '==', generation)
     .get();
-  await Promise.all(rows.docs.map((row) => row.ref.delete()));
+  const batch = db.batch();
+  for (const row of rows.docs) batch.delete(row.ref);
+  await batch.commit();
 }
 
 /** Scrolls the list under the middle of the screen. */

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -5,6 +7,11 @@ const VIEWPORTS = [
 ];
 // Long enough for a sheet to settle and for a list to lay out again after a resize.
 const SETTLE_DELAY_MS = 550;
+
+/** Adds three digits, because nicknames are unique and the emulators can be reused. */
+export function createNickname(name) {
+  return `${name}${randomInt(100, 1000)}`;
+}
 
 /** Saves the page at each phone size. `prepare` runs after each resize, for example to scroll. */
 export async function captureState(page, name, prepare) {
