@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getNextCountyChangeAt } from './index.js';
+import { getNextCountyChangeAt, isCountyLocked } from './index.js';
 
 test('a county that was never changed has no lock', () => {
   assert.equal(getNextCountyChangeAt(null), null);
+  assert.equal(isCountyLocked(null, 0), false);
+});
+
+test('the lock ends exactly at the next change time', () => {
+  const nextChangeAt = getNextCountyChangeAt(0);
+  assert.equal(isCountyLocked(0, nextChangeAt - 1), true);
+  assert.equal(isCountyLocked(0, nextChangeAt), false);
 });
 
 for (const [name, changedAt, expectedAt] of [

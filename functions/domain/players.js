@@ -24,6 +24,10 @@ export function getNextCountyChangeAt(countyChangedAtMs) {
   return fromTaiwanTime(toTaiwanTime(countyChangedAtMs).add(1, 'month'));
 }
 
+export function isCountyLocked(countyChangedAtMs, nowMs) {
+  return countyChangedAtMs !== null && nowMs < getNextCountyChangeAt(countyChangedAtMs);
+}
+
 export const nicknameSchema = createNameSchema({
   minLength: NICKNAME_MIN_LENGTH,
   maxLength: NICKNAME_MAX_LENGTH,

@@ -20,6 +20,11 @@ export const INITIAL_STATS = Object.freeze({
   pointsTrend: [0],
 });
 
+/** The id of a `genStats` document. */
+export function getStatsId(playerId, generation) {
+  return `${playerId}_${generation}`;
+}
+
 export function calculateWinPoints(streakBeforeWin) {
   const bonusPoints = STREAK_BONUS_POINTS * Math.max(0, streakBeforeWin - 1);
   return Math.min(MAX_WIN_POINTS, BASE_WIN_POINTS + bonusPoints);

@@ -1,4 +1,4 @@
-import { DomainError, getNextCountyChangeAt, Reason } from '../domain/index.js';
+import { DomainError, getNextCountyChangeAt, isCountyLocked, Reason } from '../domain/index.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { readCallerProgress, writeProfileChanges } from './profileDocuments.js';
 
@@ -10,8 +10,8 @@ export function changeCounty(caller, { county }) {
     const { player } = progress;
     if (county === player.county) return { id: playerId, ...player };
 
-    const nextChangeAt = getNextCountyChangeAt(player.countyChangedAt);
-    if (nextChangeAt !== null && nowMs < nextChangeAt) {
+    if (isCountyLocked(player.countyChangedAt, nowMs)) {
+      const nextChangeAt = getNextCountyChangeAt(player.countyChangedAt);
       throw new DomainError(Reason.COUNTY_LOCKED, `county is locked until ${nextChangeAt}.`, {
         nextChangeAt,
       });

@@ -1,5 +1,7 @@
+import { getStatsId } from '../domain/index.js';
+
 export function getStatsRef(db, playerId, generation) {
-  return db.doc(`genStats/${playerId}_${generation}`);
+  return db.doc(`genStats/${getStatsId(playerId, generation)}`);
 }
 
 export function getBadgeRef(db, playerId, code) {
