@@ -2,11 +2,13 @@ import * as Sentry from '@sentry/react-native';
 
 const REDACTED = '[redacted]';
 const SENSITIVE_KEY =
-  /^(lat|lng|coords|coordinates)$|Lat$|Lng$|[lL]atitude|[lL]ongitude|[eE]mail|[tT]oken/;
+  /^(lat|lng|coords|coordinates)$|Lat$|Lng$|[lL]atitude|[lL]ongitude|[eE]mail|[tT]oken|[aA]uthorization/;
 const SENSITIVE_TEXT = new RegExp(
   [
-    /[\w.+-]+@[\w-]+(\.[\w-]+)+/, // email address
-    /eyJ[\w-]+\.[\w-]+\.[\w-]*/, // JSON Web Token, including a Mapbox token
+    /[\w.+-]+(@|%40)[\w-]+(\.[\w-]+)+/, // email address
+    /eyJ[\w-]+(\.[\w-]*){1,2}/, // JSON Web Token, or a Mapbox token, which has two segments
+    /(\bya29\.|\b1\/\/|\bAMf-)[\w.-]+/, // Google access token, Google or Firebase refresh token
+    /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/, // media key, which grants access to the photo
     /\b\d{1,3}\.\d{3,}\b/, // decimal degrees
     /[?#]\w+=[^\s"']*/, // query string or fragment of a URL
   ]
@@ -43,11 +45,13 @@ function redactBreadcrumb(breadcrumb) {
 }
 
 // Stack frames, release and debug ids stay intact: symbolication needs their exact values.
-function redactEvent({ user, request, ...event }) {
-  const { message, extra, contexts, exception } = event;
+// `extra` is removed: it holds the properties of a thrown object, under arbitrary names.
+function redactEvent({ user, request, extra, ...event }) {
+  // The SDK adds the native breadcrumbs to the event without calling beforeBreadcrumb.
+  const { message, contexts, breadcrumbs, exception } = event;
   return {
     ...event,
-    ...redactValue({ message, extra, contexts }),
+    ...redactValue({ message, contexts, breadcrumbs }),
     exception: exception && {
       values: exception.values.map((error) => ({ ...error, value: redactValue(error.value) })),
     },
@@ -61,7 +65,8 @@ export function createCrashReporter({ dsn }) {
   Sentry.init({
     dsn,
     sendDefaultPii: false,
-    // Native network breadcrumbs bypass beforeBreadcrumb, and a map tile's URL is a position.
+    // Native request records bypass both callbacks, and a map tile's URL is a position.
+    enableCaptureFailedRequests: false,
     enableNetworkBreadcrumbs: false,
     beforeBreadcrumb: redactBreadcrumb,
     beforeSend: redactEvent,

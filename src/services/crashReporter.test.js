@@ -30,6 +30,11 @@ test.each([
   ['coordinates', 'at 25.0331,121.5654', 'at [redacted],[redacted]'],
   ['an email address', 'for player@example.com', 'for [redacted]'],
   ['a token', 'Bearer eyJhbGc.eyJzdWI.c2ln', 'Bearer [redacted]'],
+  ['a URL-encoded email address', 'for player%40example.com', 'for [redacted]'],
+  ['a Mapbox token', 'token pk.eyJ1Ijoi.c2ln', 'token pk.[redacted]'],
+  ['a Google access token', 'token ya29.a0Af-H6_S', 'token [redacted]'],
+  ['a refresh token', 'token AMf-vBx_1', 'token [redacted]'],
+  ['a media key', 'GET /media/3b241101-e2bb-4255-8caf-4136c566a962', 'GET /media/[redacted]'],
 ])('redacts %s in an exception message', (description, value, expectedValue) => {
   const event = getSentryOptions().beforeSend({ exception: { values: [{ value }] } });
 
@@ -37,9 +42,9 @@ test.each([
 });
 
 test('redacts sensitive keys at any depth', () => {
-  const extra = { input: [{ lat: 25, playerLng: 121, idToken: 'secret', platform: 'ios' }] };
+  const contexts = { input: [{ lat: 25, playerLng: 121, idToken: 'secret', platform: 'ios' }] };
 
-  expect(getSentryOptions().beforeSend({ extra }).extra.input).toEqual([
+  expect(getSentryOptions().beforeSend({ contexts }).contexts.input).toEqual([
     { lat: '[redacted]', playerLng: '[redacted]', idToken: '[redacted]', platform: 'ios' },
   ]);
 });
@@ -48,6 +53,27 @@ test('removes the user from an event', () => {
   const event = getSentryOptions().beforeSend({ user: { email: 'player@example.com' } });
 
   expect(event).not.toHaveProperty('user');
+});
+
+test('removes the properties of a thrown object', () => {
+  const extra = { __serialized__: { details: { center: [121.5654, 25.0331] } } };
+
+  expect(getSentryOptions().beforeSend({ extra })).not.toHaveProperty('extra');
+});
+
+test('redacts the native breadcrumbs of an event', () => {
+  const breadcrumbs = [{ timestamp: 1.5, message: 'at 25.0331' }];
+
+  expect(getSentryOptions().beforeSend({ breadcrumbs }).breadcrumbs).toEqual([
+    { timestamp: 1.5, message: 'at [redacted]' },
+  ]);
+});
+
+test('disables native request records', () => {
+  expect(getSentryOptions()).toMatchObject({
+    enableCaptureFailedRequests: false,
+    enableNetworkBreadcrumbs: false,
+  });
 });
 
 test('keeps the release and the stack trace', () => {

@@ -1,7 +1,20 @@
 import { applicationId } from 'expo-application';
-import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
+import { AuthRequest, exchangeCodeAsync, Prompt, TokenError } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
 import { Platform } from 'react-native';
+
+import { awaitRequest } from '../api/request';
+import { AppError, ClientReason } from '../lib/errors';
+
+// The library sets no timeout, and rejects with fetch's own error unless Google refuses the code.
+function exchangeCode(parameters) {
+  return awaitRequest(
+    exchangeCodeAsync(parameters, discovery).catch((error) => {
+      if (error instanceof TokenError) throw error;
+      throw new AppError(ClientReason.NETWORK_FAILED, error.message);
+    }),
+  );
+}
 
 /** Google's authorization code flow with PKCE, for an installed app. */
 export function createGoogleSignIn({ iosClientId, androidClientId }) {
@@ -26,15 +39,12 @@ export function createGoogleSignIn({ iosClientId, androidClientId }) {
       return null;
     }
 
-    const { idToken } = await exchangeCodeAsync(
-      {
-        clientId,
-        redirectUri,
-        code: result.params.code,
-        extraParams: { code_verifier: request.codeVerifier },
-      },
-      discovery,
-    );
+    const { idToken } = await exchangeCode({
+      clientId,
+      redirectUri,
+      code: result.params.code,
+      extraParams: { code_verifier: request.codeVerifier },
+    });
     if (!idToken) {
       throw new Error("Google's token response has no id_token.");
     }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { exchangeCodeAsync } from 'expo-auth-session';
+import { exchangeCodeAsync, TokenError } from 'expo-auth-session';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { createGoogleSignIn } from './googleSignIn';
@@ -39,6 +39,8 @@ beforeEach(() => {
   mockRedirect({ code: 'authorization-code' });
   exchangeCodeAsync.mockResolvedValue({ idToken: 'id-token' });
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('exchanges the authorization code for an ID token', async () => {
   await expect(requestIdToken()).resolves.toBe('id-token');
@@ -82,10 +84,27 @@ test('rejects a redirect whose state does not match', async () => {
   await expect(requestIdToken()).rejects.toMatchObject({ code: 'state_mismatch' });
 });
 
-test('rejects when the code exchange fails', async () => {
+test('rejects with NETWORK_FAILED when the token endpoint is unreachable', async () => {
   exchangeCodeAsync.mockRejectedValue(new Error('Network request failed'));
 
-  await expect(requestIdToken()).rejects.toThrow('Network request failed');
+  await expect(requestIdToken()).rejects.toMatchObject({ reason: 'NETWORK_FAILED' });
+});
+
+test('rejects with TIMEOUT when the code exchange stalls', async () => {
+  jest.useFakeTimers();
+  exchangeCodeAsync.mockReturnValue(new Promise(() => {}));
+
+  const errorPromise = requestIdToken().catch((error) => error);
+  await jest.runAllTimersAsync();
+
+  await expect(errorPromise).resolves.toMatchObject({ reason: 'TIMEOUT' });
+});
+
+test('rejects with the TokenError when Google refuses the code', async () => {
+  const error = new TokenError({ error: 'invalid_grant' });
+  exchangeCodeAsync.mockRejectedValue(error);
+
+  await expect(requestIdToken()).rejects.toBe(error);
 });
 
 test('rejects a token response without an ID token', async () => {
