@@ -1,6 +1,10 @@
 const APPLICATION_ID = 'tw.gatuo.app';
 const BACKGROUND_COLOR = '#05060A';
 
+// EAS sets EAS_BUILD_PROFILE on its builders, where prebuild evaluates this file before compiling.
+const isReleaseBuild = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE);
+if (isReleaseBuild) require('./src/services/configuration.js').readConfiguration();
+
 // Paths are absolute because the project root in dev/ reuses this configuration.
 const INTER_FONTS = [
   {
@@ -33,7 +37,14 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'zh-Hant' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'zh-Hant',
+      // A development build reaches Metro and the emulators over HTTP on the local network.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !isReleaseBuild,
+      },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -41,7 +52,11 @@ module.exports = {
       foregroundImage: require.resolve('./src/assets/images/adaptive-icon.png'),
       backgroundColor: BACKGROUND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // Merged in by the install referrer library that expo-application depends on.
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   plugins: [
     [
