@@ -19,7 +19,10 @@ test('radar and map', async ({ page }) => {
   await expect(getText(page, /5 公里內 \d+ 位玩家/)).toBeVisible();
   await captureState(page, 'nearby-radar');
   await getControl(page, 'radio', '地圖').click();
-  await getButton(page, '大安森林公園 露天音樂台').click();
+  // A player's random offset can merge either of these two venues into a cluster.
+  await getButton(page, /露天音樂台$/)
+    .first()
+    .click();
   await captureState(page, 'nearby-map', () => getButton(page, '回到我的位置').click());
   await getControl(page, 'radio', '雷達').click();
   await setOffline(page, true);
