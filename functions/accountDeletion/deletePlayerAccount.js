@@ -1,6 +1,5 @@
-import { error as logError } from 'firebase-functions/logger';
 import { MINUTE_MS } from '../domain/index.js';
-import { processInBatches } from '../lib/processInBatches.js';
+import { processSequentially } from '../lib/processInBatches.js';
 import { deletePlayerData } from './deletePlayerData.js';
 import { startAccountDeletion } from './startAccountDeletion.js';
 
@@ -22,11 +21,7 @@ export async function finishAccountDeletions({ db, auth, nowMs }) {
   const query = db
     .collection('accounts')
     .where('deletionStartedAt', '<=', nowMs - DELETION_TIMEOUT_MS);
-  await processInBatches(query, async (snapshots) => {
-    for (const { id } of snapshots) {
-      await deletePlayerAccount({ db, auth, playerId: id, nowMs }).catch((error) =>
-        logError(`Deletion of accounts/${id} failed; the next run retries it.`, error),
-      );
-    }
-  });
+  await processSequentially(query, ({ id }) =>
+    deletePlayerAccount({ db, auth, playerId: id, nowMs }),
+  );
 }

@@ -1,9 +1,9 @@
 // Every step can be repeated, and can run concurrently with another run of itself.
 import { runBattleTransaction } from '../battles/battleDocuments.js';
 import { cancelBattles } from '../battles/closeBattles.js';
-import { freeSeat } from '../battles/seats.js';
+import { removeParticipant } from '../battles/participants.js';
 import { EXPIRABLE_BATTLE_STATES, replaceVerdict } from '../domain/index.js';
-import { processInBatches } from '../lib/processInBatches.js';
+import { processConcurrently, processInBatches } from '../lib/processInBatches.js';
 import { writeTombstone } from '../media/mediaDocuments.js';
 import { deleteBlock, getIncomingBlocksRef, readBlockedIds } from '../safety/blockDocuments.js';
 import { removeVenuePhoto } from '../venues/removeVenuePhoto.js';
@@ -26,9 +26,6 @@ const PLAYER_ID_FIELDS = [
 const getPlayerQuery = ({ db, playerId }, collectionName, field) =>
   db.collection(collectionName).where(field, '==', playerId);
 
-const processDocuments = (query, processDocument) =>
-  processInBatches(query, (snapshots) => Promise.all(snapshots.map(processDocument)));
-
 /** A guest stays in a STARTED battle, so that its host can still submit the results. */
 function leaveBattles({ db, playerId, nowMs }) {
   const query = db
@@ -36,12 +33,12 @@ function leaveBattles({ db, playerId, nowMs }) {
     .where('participantIds', 'array-contains', playerId)
     .where('state', 'in', EXPIRABLE_BATTLE_STATES)
     .orderBy('deadlineAt');
-  return processDocuments(query, ({ id }) =>
+  return processConcurrently(query, ({ id }) =>
     runBattleTransaction({ db, nowMs }, id, async (context, battle) => {
       if (battle.hostId === playerId && EXPIRABLE_BATTLE_STATES.includes(battle.state)) {
         await cancelBattles(context, [battle], 'HOST_DELETED');
       } else if (battle.state === 'OPEN') {
-        freeSeat(context, battle, playerId);
+        removeParticipant(context, battle, playerId);
       }
     }),
   );
@@ -49,7 +46,7 @@ function leaveBattles({ db, playerId, nowMs }) {
 
 /** The hideVenues job applies the hiding rule to the corrected tallies. */
 function deleteReviews({ db, playerId }) {
-  return processDocuments(
+  return processConcurrently(
     getPlayerQuery({ db, playerId }, 'venueReviews', 'playerId'),
     (snapshot) =>
       db.runTransaction(async (transaction) => {
@@ -67,11 +64,11 @@ function deleteReviews({ db, playerId }) {
 
 async function deletePhotos(context) {
   const { db } = context;
-  await processDocuments(getPlayerQuery(context, 'venuePhotos', 'uploaderId'), ({ id }) =>
+  await processConcurrently(getPlayerQuery(context, 'venuePhotos', 'uploaderId'), ({ id }) =>
     removeVenuePhoto(context, { photoKey: id }),
   );
   // One commit per photo: the size of deleted documents counts towards a commit's 10 MiB.
-  await processDocuments(getPlayerQuery(context, 'media', 'ownerId'), ({ id }) =>
+  await processConcurrently(getPlayerQuery(context, 'media', 'ownerId'), ({ id }) =>
     db.runTransaction(async (transaction) => writeTombstone({ db, transaction }, id)),
   );
 }

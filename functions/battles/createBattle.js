@@ -19,7 +19,7 @@ import {
   toBattle,
   updateBattle,
 } from './battleDocuments.js';
-import { takeSeat } from './seats.js';
+import { addParticipant } from './participants.js';
 
 const isActive = (battle, nowMs) => ACTIVE_BATTLE_STATES.includes(getEffectiveState(battle, nowMs));
 
@@ -48,7 +48,7 @@ async function joinRematch(context, { rematchBattleId }) {
   const refusal = getBattleRefusal('JOIN', rematch, context);
   if (!refusal) {
     await assertHostNotBlocked(context, rematch);
-    return takeSeat(context, rematch);
+    return addParticipant(context, rematch);
   }
   return refusal === Reason.ALREADY_JOINED && isActive(rematch, context.nowMs) ? rematch : null;
 }

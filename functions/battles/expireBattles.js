@@ -1,5 +1,5 @@
 import { EXPIRABLE_BATTLE_STATES, getEffectiveState, getExpiryChanges } from '../domain/index.js';
-import { processInBatches } from '../lib/processInBatches.js';
+import { processConcurrently } from '../lib/processInBatches.js';
 import { runBattleTransaction } from './battleDocuments.js';
 import { closeBattles } from './closeBattles.js';
 
@@ -16,5 +16,5 @@ export async function expireBattles({ db, nowMs }) {
     .where('state', 'in', EXPIRABLE_BATTLE_STATES)
     .where('deadlineAt', '<=', nowMs)
     .orderBy('deadlineAt');
-  await processInBatches(query, (snapshots) => Promise.all(snapshots.map(expireBattle)));
+  await processConcurrently(query, expireBattle);
 }

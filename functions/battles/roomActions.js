@@ -6,14 +6,14 @@ import {
   runBattleTransaction,
 } from './battleDocuments.js';
 import { cancelBattles, closeBattles } from './closeBattles.js';
-import { freeSeat, takeSeat } from './seats.js';
+import { removeParticipant, addParticipant } from './participants.js';
 
 export function joinBattle(caller, { battleId }) {
   return runBattleTransaction(caller, battleId, async (context, battle) => {
     if (battle.participantIds.includes(caller.playerId)) return;
     await assertHostNotBlocked(context, battle);
     assertActionAllowed(context, 'JOIN', battle);
-    await takeSeat(context, battle);
+    await addParticipant(context, battle);
   });
 }
 
@@ -21,7 +21,7 @@ export function leaveBattle(caller, { battleId }) {
   return runBattleTransaction(caller, battleId, (context, battle) => {
     if (!battle.participantIds.includes(caller.playerId)) return;
     assertActionAllowed(context, 'LEAVE', battle);
-    freeSeat(context, battle, caller.playerId);
+    removeParticipant(context, battle, caller.playerId);
   });
 }
 

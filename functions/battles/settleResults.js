@@ -7,7 +7,7 @@ import {
   isAutoConfirmDue,
   Reason,
 } from '../domain/index.js';
-import { processInBatches } from '../lib/processInBatches.js';
+import { processSequentially } from '../lib/processInBatches.js';
 import { scoreBattle } from '../stats/index.js';
 import { runBattleTransaction, updateBattle } from './battleDocuments.js';
 
@@ -78,13 +78,11 @@ export async function autoConfirmResults({ db, nowMs }) {
     .where('deadlineAt', '<=', nowMs)
     .orderBy('deadlineAt');
 
-  await processInBatches(query, async (snapshots) => {
-    // Sequential, because streaks and the pair cap depend on the order of submission.
-    for (const { id } of snapshots) {
-      await runBattleTransaction({ db, nowMs }, id, async (context, battle) => {
-        // A player may have settled the battle since the query ran.
-        if (isAutoConfirmDue(battle, nowMs)) await autoConfirmBattle(context, battle);
-      });
-    }
-  });
+  // Sequential, because streaks and the pair cap depend on the order of submission.
+  await processSequentially(query, ({ id }) =>
+    runBattleTransaction({ db, nowMs }, id, async (context, battle) => {
+      // A player may have settled the battle since the query ran.
+      if (isAutoConfirmDue(battle, nowMs)) await autoConfirmBattle(context, battle);
+    }),
+  );
 }

@@ -50,7 +50,6 @@ export function calculateBattleScore(battle, { statsBeforeByPlayerId, scoredPair
     const isScored = pairMatchCount < MAX_PAIR_MATCHES_PER_DAY;
     countedKeys.push(pairDayKey);
     matchRecords.push({
-      battleId: battle.id,
       matchIndex,
       generation: battle.generation,
       playerIds: [winnerId, loserId],

@@ -51,18 +51,18 @@ const checkNotParticipant = ({ participantIds }, { playerId }) =>
   participantIds.includes(playerId) && Reason.ALREADY_JOINED;
 const checkJoiningOpen = (battle, { nowMs }) =>
   nowMs >= getJoiningClosesAt(battle) && Reason.JOINING_CLOSED;
-const checkFreeSeat = ({ participantIds, maxPlayers }) =>
+const checkCapacity = ({ participantIds, maxPlayers }) =>
   participantIds.length >= maxPlayers && Reason.BATTLE_FULL;
 const checkEnoughPlayers = ({ participantIds }) =>
   participantIds.length < MIN_BATTLE_PLAYERS && Reason.NOT_ENOUGH_PLAYERS;
 
 const CHECKS_BY_ACTION = {
-  JOIN: [checkNotParticipant, checkOpen, checkJoiningOpen, checkFreeSeat],
+  JOIN: [checkNotParticipant, checkOpen, checkJoiningOpen, checkCapacity],
   LEAVE: [checkParticipant, checkNotHost, checkOpen],
   START: [checkHost, checkOpen, checkEnoughPlayers],
   CANCEL: [checkHost, checkOpen],
   SUBMIT: [checkHost, checkStarted],
-  INVITE: [checkParticipant, checkOpen, checkJoiningOpen, checkFreeSeat],
+  INVITE: [checkParticipant, checkOpen, checkJoiningOpen, checkCapacity],
 };
 
 /** `action` is a key of CHECKS_BY_ACTION and `caller` is `{ playerId, nowMs }`. */

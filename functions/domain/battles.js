@@ -49,10 +49,7 @@ export const createBattleSchema = battleActionSchema.shape({
   previousBattleId: documentIdSchema.nullable().default(null),
 });
 
-// Picks the declared fields, because yup's stripUnknown throws on a key such as "constructor".
-const matchSchema = object({ winnerId: documentIdSchema, loserId: documentIdSchema }).transform(
-  (match) => ({ winnerId: match?.winnerId, loserId: match?.loserId }),
-);
+const matchSchema = object({ winnerId: documentIdSchema, loserId: documentIdSchema });
 
 export const submitMatchResultsSchema = battleActionSchema.shape({
   matchResults: array(matchSchema).required(),

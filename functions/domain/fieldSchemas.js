@@ -6,8 +6,9 @@ const restoreOriginal = (_value, original) => original;
 const normalizeOriginal = (_value, original) =>
   typeof original === 'string' ? normalizeText(original) : original;
 
-// Printable ASCII without "/", except the ids that Firestore reserves: ".", ".." and "__*__".
-const DOCUMENT_ID = /^(?!\.\.?$|__.*__$)[!-.0-~]{1,128}$/;
+// Printable ASCII without "/", except the ids that Firestore reserves: ".", ".." and "__*__". Any
+// leading "_" is refused, because two ids joined by "_" could otherwise form a reserved one.
+const DOCUMENT_ID = /^(?!\.\.?$|_)[!-.0-~]{1,128}$/;
 
 // yup's own required() reports undefined, null and '' under three different error types.
 const requiredStringSchema = string()

@@ -7,14 +7,6 @@ export const MAX_VENUE_PHOTOS = 12;
 /** Counts one player's photos of one venue in every status. */
 export const MAX_VENUE_PHOTOS_PER_PLAYER = 3;
 
-export const PHOTO_REJECTION_REASONS = Object.freeze([
-  'UNREADABLE',
-  'TOO_SMALL',
-  'ASPECT_RATIO',
-  'BLANK',
-  'REPORTED',
-]);
-
 const MIN_SHORT_EDGE_PIXELS = 320;
 const MAX_ASPECT_RATIO = 3;
 // Of 255 levels: above the sensor noise of a covered lens, below the contrast of a night scene.

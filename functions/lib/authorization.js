@@ -31,7 +31,7 @@ export async function requireSession(db, { uid, sessionId }) {
 export async function requireProfile(db, token) {
   const caller = await requireSession(db, token);
   if (!caller.player) {
-    throw new DomainError(Reason.PROFILE_REQUIRED, `players/${token.uid} does not exist.`);
+    throw new DomainError(Reason.PROFILE_REQUIRED, "The caller's profile does not exist.");
   }
   return caller;
 }

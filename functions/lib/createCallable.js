@@ -1,8 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
-import { DomainError, FUNCTIONS_REGION, Reason } from '../domain/index.js';
+import { DomainError, Reason } from '../domain/index.js';
 import { requireProfile } from './authorization.js';
+import { DEFAULT_FUNCTION_OPTIONS } from './functionOptions.js';
 import { parseInput } from './parseInput.js';
 import { toHttpsError } from './toHttpsError.js';
 
@@ -12,7 +13,7 @@ import { toHttpsError } from './toHttpsError.js';
  * those of `onCall`.
  */
 export function createCallable(operation, schema, authorize = requireProfile, options = {}) {
-  return onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
+  return onCall({ ...DEFAULT_FUNCTION_OPTIONS, ...options }, async (request) => {
     try {
       if (!request.auth) {
         throw new DomainError(Reason.UNAUTHENTICATED, 'The request has no ID token.');

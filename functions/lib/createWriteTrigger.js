@@ -1,13 +1,13 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { FUNCTIONS_REGION } from '../domain/index.js';
+import { DEFAULT_FUNCTION_OPTIONS } from './functionOptions.js';
 
 /**
  * Calls `handleWrite({ db }, { id, before, after })` for each write to `collectionName`. Events can
  * repeat and arrive out of order, so `handleWrite` must be idempotent.
  */
 export function createWriteTrigger(collectionName, handleWrite) {
-  const options = { document: `${collectionName}/{id}`, region: FUNCTIONS_REGION, retry: true };
+  const options = { ...DEFAULT_FUNCTION_OPTIONS, document: `${collectionName}/{id}`, retry: true };
   return onDocumentWritten(options, ({ params, data }) =>
     handleWrite(
       { db: getFirestore() },

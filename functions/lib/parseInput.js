@@ -1,12 +1,15 @@
 import { ValidationError } from 'yup';
 import { DomainError, Reason } from '../domain/index.js';
 
+// yup throws a TypeError on an object that shadows a member such as "constructor" or "toString".
+const omitPrototypeKeys = (key, value) => (key in Object.prototype ? undefined : value);
+
 /** Returns the normalised fields of `data` that `schema` declares, or throws INVALID_INPUT. */
 export function parseInput(schema, data) {
-  // yup's stripUnknown throws a TypeError on a key such as "constructor".
   const declaredFields = Object.keys(schema.fields).map((field) => [field, data?.[field]]);
+  const input = JSON.parse(JSON.stringify(Object.fromEntries(declaredFields), omitPrototypeKeys));
   try {
-    return schema.validateSync(Object.fromEntries(declaredFields), { stripUnknown: true });
+    return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     // error.message can quote the value, which may be a raw coordinate.

@@ -17,7 +17,7 @@ test('a refusal does not quote the value', () => {
 });
 
 test('an invalid document id is refused', () => {
-  for (const deviceId of ['', 'a/b', '.', '..', '__id__', 'a'.repeat(129), 'a\n', 7, null]) {
+  for (const deviceId of ['', 'a/b', '.', '..', '__id__', '_', 'a'.repeat(129), 'a\n', 7, null]) {
     assert.throws(
       () => parseInput(claimSessionSchema, { deviceId }),
       { reason: Reason.INVALID_INPUT },

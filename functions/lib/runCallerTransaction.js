@@ -5,7 +5,7 @@ export const isDeletionStarted = (account) => account?.deletionStartedAt !== und
 async function assertAccountExists({ db, transaction, playerId }) {
   const account = await transaction.get(db.doc(`accounts/${playerId}`));
   if (!account.exists || isDeletionStarted(account.data())) {
-    throw new DomainError(Reason.SESSION_REVOKED, `${account.ref.path} is deleted.`);
+    throw new DomainError(Reason.SESSION_REVOKED, "The caller's account is deleted.");
   }
 }
 

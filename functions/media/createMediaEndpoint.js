@@ -38,7 +38,8 @@ async function authorizeRequest(db, request) {
 
 async function sendFile(db, response, { key, size }) {
   const file = await getMediaFileRef(db, key, size).get();
-  if (!file.exists) throw new DomainError(Reason.MEDIA_NOT_FOUND, `media/${key} has no file.`);
+  if (!file.exists)
+    throw new DomainError(Reason.MEDIA_NOT_FOUND, `key has no file of size=${size}.`);
   response.set('Cache-Control', 'public, max-age=31536000, immutable');
   response.type('image/webp').send(file.get('bytes'));
 }
@@ -63,8 +64,9 @@ async function routeRequest(request, response) {
 
 /** Serves GET, PUT and DELETE of `/<key>`. A refusal is JSON with `message` and `details.reason`. */
 export function createMediaEndpoint() {
-  // The concurrency limit bounds the memory of simultaneous decodes.
-  const options = { region: FUNCTIONS_REGION, cors: true, memory: '1GiB', concurrency: 20 };
+  // sharp runs four decodes at once, and a progressive JPEG of MAX_PHOTO_PIXELS needs up to 300 MB
+  // in each. The concurrency limit bounds the request bodies that wait for one.
+  const options = { region: FUNCTIONS_REGION, cors: true, memory: '2GiB', concurrency: 20 };
   return onRequest(options, async (request, response) => {
     try {
       await routeRequest(request, response);

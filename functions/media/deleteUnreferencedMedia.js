@@ -1,4 +1,4 @@
-import { processInBatches } from '../lib/processInBatches.js';
+import { processConcurrently } from '../lib/processInBatches.js';
 import { deleteMediaFiles } from './mediaDocuments.js';
 import { isMediaReferenced } from './mediaReferences.js';
 
@@ -14,7 +14,5 @@ export async function deleteUnreferencedMedia({ db, nowMs }) {
       transaction.delete(ref);
     });
 
-  await processInBatches(db.collection('media').where('expiresAt', '<', nowMs), (snapshots) =>
-    Promise.all(snapshots.map(deleteIfExpired)),
-  );
+  await processConcurrently(db.collection('media').where('expiresAt', '<', nowMs), deleteIfExpired);
 }

@@ -12,10 +12,10 @@ export async function isMediaReferenced({ db, transaction }, media) {
 
 export function assertMediaOwner(media, playerId) {
   if (!media.get('ownerId')) {
-    throw new DomainError(Reason.MEDIA_NOT_FOUND, `${media.ref.path} is missing or was removed.`);
+    throw new DomainError(Reason.MEDIA_NOT_FOUND, 'The media key is unknown or was removed.');
   }
   if (media.get('ownerId') !== playerId) {
-    throw new DomainError(Reason.NOT_OWNER, `${media.ref.path} belongs to another player.`);
+    throw new DomainError(Reason.NOT_OWNER, 'The media key belongs to another player.');
   }
 }
 
@@ -24,6 +24,6 @@ export async function assertMediaAvailable({ db, transaction, playerId }, key) {
   const media = await transaction.get(getMediaRef(db, key));
   assertMediaOwner(media, playerId);
   if (await isMediaReferenced({ db, transaction }, media)) {
-    throw new DomainError(Reason.MEDIA_IN_USE, `${media.ref.path} is referenced by a document.`);
+    throw new DomainError(Reason.MEDIA_IN_USE, 'The media key is referenced by a document.');
   }
 }

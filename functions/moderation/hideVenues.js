@@ -1,5 +1,5 @@
 import { MIN_NOT_EXIST_COUNT_TO_HIDE } from '../domain/index.js';
-import { processInBatches } from '../lib/processInBatches.js';
+import { processConcurrently } from '../lib/processInBatches.js';
 import { applyHidingRule } from '../venues/applyHidingRule.js';
 
 /** Hides the venues whose tallies changed other than by a review. */
@@ -15,5 +15,5 @@ export async function hideVenues({ db, nowMs }) {
     .collection('venues')
     .where('status', '==', 'ACTIVE')
     .where('reviewCounts.NOT_EXIST', '>=', MIN_NOT_EXIST_COUNT_TO_HIDE);
-  await processInBatches(candidates, (snapshots) => Promise.all(snapshots.map(checkVenue)));
+  await processConcurrently(candidates, checkVenue);
 }

@@ -1,6 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
-import { processInBatches } from '../lib/processInBatches.js';
+import { processSequentially } from '../lib/processInBatches.js';
 import { getMediaFileRef } from '../media/mediaDocuments.js';
 import { getVenuePhotoRef, getVenueRef } from '../venues/venueDocuments.js';
 import { inspectPhoto } from './inspectPhoto.js';
@@ -31,11 +30,5 @@ export async function moderateVenuePhotos({ db }) {
     .collection('venuePhotos')
     .where('status', '==', 'PENDING')
     .orderBy('createdAt');
-  await processInBatches(pendingPhotos, async (snapshots) => {
-    for (const { id } of snapshots) {
-      await moderateVenuePhoto({ db }, id).catch((error) =>
-        logError(`Moderation of venuePhotos/${id} failed; it stays PENDING.`, error),
-      );
-    }
-  });
+  await processSequentially(pendingPhotos, ({ id }) => moderateVenuePhoto({ db }, id));
 }

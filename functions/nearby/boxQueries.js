@@ -1,7 +1,7 @@
 import { getBoundingBox } from '../domain/index.js';
 
 /** Restricts `query` to the documents whose `latField` and `lngField` are inside `box`. */
-export function filterByBox({ query, latField, lngField }, box) {
+function filterByBox({ query, latField, lngField }, box) {
   return query
     .where(latField, '>=', box.minLat)
     .where(latField, '<=', box.maxLat)

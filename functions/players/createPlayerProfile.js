@@ -19,10 +19,10 @@ export async function createPlayerProfile(caller, { nickname, county, avatarKey 
     if (storedPlayer.exists) {
       throw new DomainError(
         Reason.PROFILE_EXISTS,
-        `${playerRef.path} exists with another nickname.`,
+        "The caller's profile exists with another nickname.",
       );
     }
-    assertNicknameAvailable(reservation, nickname);
+    assertNicknameAvailable(reservation);
     if (avatarKey) {
       await assertMediaAvailable({ db, transaction, playerId }, avatarKey);
       writeReference({ db, transaction }, avatarKey, playerRef.path);

@@ -6,18 +6,15 @@ import { getLeaderboardFields, getStatsRef } from '../stats/statsDocuments.js';
 export async function readCallerProgress(context) {
   const progress = await readPlayerProgress(context, context.playerId);
   if (!progress) {
-    throw new DomainError(Reason.PROFILE_REQUIRED, `players/${context.playerId} does not exist.`);
+    throw new DomainError(Reason.PROFILE_REQUIRED, "The caller's profile does not exist.");
   }
   return progress;
 }
 
 /** Throws NICKNAME_TAKEN if the `nicknames` snapshot `reservation` exists. */
-export function assertNicknameAvailable(reservation, nickname) {
+export function assertNicknameAvailable(reservation) {
   if (reservation.exists) {
-    throw new DomainError(
-      Reason.NICKNAME_TAKEN,
-      `nickname "${nickname}" belongs to another player.`,
-    );
+    throw new DomainError(Reason.NICKNAME_TAKEN, 'nickname belongs to another player.');
   }
 }
 

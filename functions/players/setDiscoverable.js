@@ -1,9 +1,11 @@
-export async function setDiscoverable({ db, playerId }, { isDiscoverable }) {
-  const batch = db.batch();
-  batch.update(db.doc(`accounts/${playerId}`), {
-    isDiscoverable,
-    hasAnsweredDiscoverability: true,
+import { runCallerTransaction } from '../lib/runCallerTransaction.js';
+
+export function setDiscoverable(caller, { isDiscoverable }) {
+  return runCallerTransaction(caller, ({ db, transaction, playerId }) => {
+    transaction.update(db.doc(`accounts/${playerId}`), {
+      isDiscoverable,
+      hasAnsweredDiscoverability: true,
+    });
+    if (!isDiscoverable) transaction.delete(db.doc(`playerLocations/${playerId}`));
   });
-  if (!isDiscoverable) batch.delete(db.doc(`playerLocations/${playerId}`));
-  await batch.commit();
 }

@@ -21,7 +21,7 @@ export function updatePlayerProfile(caller, { nickname, avatarKey }) {
     const nicknameRef = getNicknameRef(db, nickname);
     const previousNicknameRef = getNicknameRef(db, player.nickname);
     const isReservationChanged = !nicknameRef.isEqual(previousNicknameRef);
-    if (isReservationChanged) assertNicknameAvailable(await transaction.get(nicknameRef), nickname);
+    if (isReservationChanged) assertNicknameAvailable(await transaction.get(nicknameRef));
     if (isAvatarChanged && avatarKey) await assertMediaAvailable(context, avatarKey);
     await recordRateLimitedCall(context, 'updatePlayerProfile');
 

@@ -10,6 +10,6 @@ export async function assertOtherPlayer({ db, transaction, playerId }, { targetI
   }
   const player = await transaction.get(db.doc(`players/${targetId}`));
   if (!player.exists) {
-    throw new DomainError(Reason.PLAYER_NOT_FOUND, `${player.ref.path} does not exist.`);
+    throw new DomainError(Reason.PLAYER_NOT_FOUND, `${field} is not the id of a player.`);
   }
 }

@@ -1,5 +1,5 @@
 import { getBattleRef, getOpenBattlesQuery, toBattle } from '../battles/battleDocuments.js';
-import { freeSeat } from '../battles/seats.js';
+import { removeParticipant } from '../battles/participants.js';
 import { DomainError, MAX_BLOCKED_PLAYERS, Reason } from '../domain/index.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { assertOtherPlayer } from './assertOtherPlayer.js';
@@ -43,7 +43,7 @@ export function blockPlayer(caller, { playerId: blockedId }) {
     writeBlock(context, { blockerId, blockedId });
     for (const { ref } of invitationLists.flat()) transaction.delete(ref);
     for (const battle of hostedBattles.docs.map(toBattle)) {
-      if (battle.participantIds.includes(blockedId)) freeSeat(context, battle, blockedId);
+      if (battle.participantIds.includes(blockedId)) removeParticipant(context, battle, blockedId);
     }
   });
 }

@@ -29,10 +29,7 @@ async function reportVenuePhoto(context, reportRef, input) {
   const isApproved = photo?.status === 'APPROVED';
   // A reporter may still be viewing a photo that other reports have rejected.
   if (!isApproved && photo?.rejectionReason !== 'REPORTED') {
-    throw new DomainError(
-      Reason.MEDIA_NOT_FOUND,
-      `targetId=${key} is not a published venue photo.`,
-    );
+    throw new DomainError(Reason.MEDIA_NOT_FOUND, 'targetId is not a published venue photo.');
   }
   const openReports = await transaction.get(
     db

@@ -28,7 +28,7 @@ export async function claimSession(
     if (isDeletionStarted(account)) {
       throw new DomainError(
         Reason.ACCOUNT_DELETION_IN_PROGRESS,
-        `${accountRef.path} is being deleted.`,
+        "The caller's account is being deleted.",
       );
     }
     if (account.activeSessionId) {

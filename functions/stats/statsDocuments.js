@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { getStatsId } from '../domain/index.js';
 
 export function getStatsRef(db, playerId, generation) {
@@ -8,8 +9,13 @@ export function getBadgeRef(db, playerId, code) {
   return db.doc(`badges/${playerId}_${code}`);
 }
 
+/**
+ * Every player can list match records, and can read any battle whose id they know. The id is a hash,
+ * so that a player's history does not lead to their venues or to an open rematch.
+ */
 export function getMatchRecordRef(db, battleId, matchIndex) {
-  return db.doc(`matchRecords/${battleId}_${matchIndex}`);
+  const battleHash = createHash('sha256').update(battleId).digest('hex');
+  return db.doc(`matchRecords/${battleHash}_${matchIndex}`);
 }
 
 /** The profile fields that a genStats document copies, so that a leaderboard is one query. */

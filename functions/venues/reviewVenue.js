@@ -4,7 +4,7 @@ import { awardBadges } from '../stats/index.js';
 import { applyHidingRule } from './applyHidingRule.js';
 import { getVenueRef, getVenueReviewRef, readActiveVenue } from './venueDocuments.js';
 
-function countReviewedVenue(context, progress) {
+function incrementReviewedVenueCount(context, progress) {
   const { playerId, player } = progress;
   const reviewedVenueCount = player.reviewedVenueCount + 1;
   context.transaction.update(context.db.doc(`players/${playerId}`), { reviewedVenueCount });
@@ -30,6 +30,6 @@ export async function reviewVenue({ db, playerId, nowMs }, { venueId, verdict })
     await applyHidingRule(context, { venueId, reviewCounts });
     transaction.update(getVenueRef(db, venueId), { reviewCounts });
     transaction.set(reviewRef, { venueId, playerId, verdict, createdAt: nowMs });
-    if (!previousReview.exists) countReviewedVenue(context, progress);
+    if (!previousReview.exists) incrementReviewedVenueCount(context, progress);
   });
 }

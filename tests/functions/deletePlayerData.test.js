@@ -127,6 +127,7 @@ test('requests authorised before the deletion and late triggers recreate nothing
   await deletePlayerAccount(player);
   for (const sendRequest of [
     () => players.createPlayerProfile(player, { nickname: player.nickname, county: 'LIE' }),
+    () => players.setDiscoverable(player, { isDiscoverable: true }),
     () => searchNearby(player, venue),
     () => uploadCallerPhoto(player),
     () => createVenue(player, buildVenueInput()),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { refreshPlayerSummary } from '../../functions/players/refreshPlayerSummary.js';
+import { getMatchRecordRef } from '../../functions/stats/statsDocuments.js';
 import { createIsolatedDb, readDocument, writeDocuments } from '../support/db.js';
 import {
   buildPlayerLocation,
@@ -22,8 +23,7 @@ test('a match writes its record and the stats that a leaderboard row needs', asy
   const id = createUniqueId();
   await score([[winnerId, loserId]], { id, submittedAt: TAIWAN_MIDNIGHT_MS });
 
-  assert.deepEqual(await readDocument(db, `matchRecords/${id}_0`), {
-    battleId: id,
+  assert.deepEqual(await readDocument(db, getMatchRecordRef(db, id, 0).path), {
     matchIndex: 0,
     generation: 'X',
     playerIds: [winnerId, loserId],
@@ -81,7 +81,7 @@ async function scoreFourthMatch(submittedAt) {
   await score(matches, { submittedAt: Date.parse('2026-03-01T00:00:00+08:00') });
   const id = createUniqueId();
   await score([[opponentId, playerId]], { id, generation: 'BURST', submittedAt });
-  const { isScored, winnerPointChange } = await readDocument(db, `matchRecords/${id}_0`);
+  const { isScored, winnerPointChange } = await readDocument(db, getMatchRecordRef(db, id, 0).path);
   return { isScored, winnerPointChange, wins: (await readStats(opponentId, 'BURST'))?.wins };
 }
 

@@ -18,6 +18,7 @@ const EQUALITY_ONLY_QUERIES = [
   'reports: status ASCENDING, targetId ASCENDING',
   'tops: generation ASCENDING, ownerId ASCENDING',
   'tops: ownerId ASCENDING, pinned ASCENDING',
+  'venuePhotos: status ASCENDING, venueId ASCENDING',
   'venuePhotos: uploaderId ASCENDING, venueId ASCENDING',
   'venueReviews: playerId ASCENDING, venueId ASCENDING',
 ];

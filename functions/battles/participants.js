@@ -1,7 +1,7 @@
 import { getInvitationRef, updateBattle } from './battleDocuments.js';
 
 /** Adds the caller to `battle`, accepts their invitation and returns the battle. Reads, then writes. */
-export async function takeSeat(context, battle) {
+export async function addParticipant(context, battle) {
   const { db, transaction, playerId } = context;
   const invitation = await transaction.get(getInvitationRef(db, battle.id, playerId));
   if (invitation.exists) transaction.update(invitation.ref, { status: 'ACCEPTED' });
@@ -10,7 +10,7 @@ export async function takeSeat(context, battle) {
   return { ...battle, participantIds };
 }
 
-export function freeSeat(context, battle, playerId) {
+export function removeParticipant(context, battle, playerId) {
   const participantIds = battle.participantIds.filter((id) => id !== playerId);
   updateBattle(context, battle, { participantIds });
 }
