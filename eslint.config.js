@@ -59,6 +59,48 @@ const INPUT_OUTPUT_IMPORTS = {
   message: 'The domain has no I/O and also runs in the app.',
 };
 
+const HERMES_MESSAGE = 'Not guaranteed in Hermes, which the browser tests do not run.';
+const HERMES_RESTRICTIONS = [
+  ...[
+    'toSorted',
+    'withResolvers',
+    'fromAsync',
+    'groupBy',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+    'union',
+    'intersection',
+    'difference',
+    'symmetricDifference',
+  ].map((property) => ({ property })),
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'DisplayNames',
+    'Locale',
+    'DurationFormat',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['crypto', 'Temporal', 'Iterator'].map((object) => ({ object })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const HERMES_CONFIG = {
+  files: ['index.js', 'App.js', 'src/**/*.js', 'functions/domain/**/*.js'],
+  ignores: ['**/*.test.js', 'src/testing/**'],
+  rules: {
+    'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'MemberExpression[property.name=/^(map|filter|flatMap|reduce|find|some|every|forEach|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',
+        message: `Iterator helpers: ${HERMES_MESSAGE}`,
+      },
+    ],
+  },
+};
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -75,6 +117,7 @@ module.exports = defineConfig([
     files: ['*.config.js', 'dev/*.config.js', '**/*.mjs', '{functions,tests,benchmarks}/**/*.js'],
     languageOptions: { globals: globals.node },
   },
+  HERMES_CONFIG,
   { files: JEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: [...APP_FILES, 'functions/**/*.js'],

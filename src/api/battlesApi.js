@@ -1,4 +1,4 @@
-import { ACTIVE_BATTLE_STATES } from '@gatuo/functions/domain';
+import { ACTIVE_BATTLE_STATES, getStatsId } from '@gatuo/functions/domain';
 import { collection, doc, documentId, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { fetchDocuments, watchDocument, watchDocuments } from './firestore.js';
@@ -51,7 +51,7 @@ export function watchEndedBattles({ db }, playerId, observer) {
 /** Returns `fetchPlayersById` with each player's `points` in `generation`, if they have any. */
 export async function fetchParticipants(firebase, { participantIds, generation }) {
   if (participantIds.length === 0) return {};
-  const statsIds = participantIds.map((playerId) => `${playerId}_${generation}`);
+  const statsIds = participantIds.map((playerId) => getStatsId(playerId, generation));
   const [playersById, statsList] = await Promise.all([
     fetchPlayersById(firebase, participantIds),
     fetchDocuments(query(collection(firebase.db, 'genStats'), where(documentId(), 'in', statsIds))),

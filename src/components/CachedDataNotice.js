@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useIsConnected } from '../hooks/useIsConnected';
 import { formatDateTime } from '../lib/formatTime';
-import { colors } from '../theme';
-import { NoticeBar } from './NoticeBar';
+import { spacing } from '../theme';
+import { Caption } from './Text';
 
 /** While disconnected, says when the data on screen was received. */
 export function CachedDataNotice({ updatedAt }) {
   const { t } = useTranslation();
   if (useIsConnected() || !updatedAt) return null;
   return (
-    <NoticeBar
-      icon="clock"
-      color={colors.foregroundSecondary}
-      message={t('common.cachedAt', { time: formatDateTime(updatedAt) })}
-    />
+    <Caption align="center" style={styles.notice}>
+      {t('common.cachedAt', { time: formatDateTime(updatedAt) })}
+    </Caption>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingTop: spacing.xs },
+});

@@ -28,7 +28,8 @@ export function PhotoButtons({ photo, onChange }) {
       {photo && (
         <IconButton
           variant="outlined"
-          icon="close"
+          icon="delete"
+          iconSize={18}
           color={colors.foregroundSecondary}
           label={t('photo.remove')}
           onPress={() => onChange(null)}

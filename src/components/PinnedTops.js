@@ -99,10 +99,10 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: spacing.xs + 2,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.xl + spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  image: { width: '88%', aspectRatio: 1, borderRadius: radius.pill },
+  image: { width: '100%', aspectRatio: 1, borderRadius: radius.control },
   name: { fontWeight: '700', maxWidth: '100%' },
   slotNumber: { position: 'absolute', top: spacing.sm, left: spacing.md },
   unpinButton: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },

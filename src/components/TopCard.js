@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, padding: spacing.xs },
   card: { padding: 0 },
   image: {
-    aspectRatio: 1.25,
+    aspectRatio: 1.08,
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },

@@ -13,7 +13,7 @@ export function assertPhotoSize({ byteLength }) {
   }
 }
 
-// Hermes has no AbortSignal.timeout. The timeout also covers reading the body.
+// The timeout also covers reading the body.
 async function fetchText(url, options, timeoutMs) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);

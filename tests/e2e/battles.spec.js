@@ -135,7 +135,7 @@ test('a result that waits for me shows as a banner and a tab badge on other scre
   await guestPage.reload();
   await openTab(guestPage, '收藏');
   await expect(getControl(guestPage, 'tab', '我的・1 件事等你處理')).toBeVisible();
-  await expect(getText(guestPage, /有對戰結果等你確認・剩 2[34] 小時/)).toBeVisible();
+  await expect(getText(guestPage, /對戰結果等你確認・剩 2[34] 小時/)).toBeVisible();
   await getButton(guestPage, '查看').click();
   await expect(getButton(guestPage, '確認結果')).toBeVisible();
 });
@@ -158,7 +158,7 @@ test('a battle action offline needs a connection and is not queued', async ({ pa
   await openVenue(page, venue);
   await getButton(page, '立即開戰').click();
   await setOffline(page, true);
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await acceptSafetyNote(page);
   await expect(getText(page, /需要網路連線/)).toBeVisible();
   await setOffline(page, false);

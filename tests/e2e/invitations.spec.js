@@ -28,7 +28,7 @@ test("an invitation from a player's page arrives live and can be accepted", asyn
   await getButton(page, new RegExp(invitee.nickname)).click();
   await getButton(page, '邀請對戰').click();
   await getButton(getSheet(page), venue.name).click();
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await acceptSafetyNote(page);
 
   await expect(getText(inviteePage, `${host.nickname} 邀請你對戰`)).toBeVisible();

@@ -74,6 +74,6 @@ test('the note on meeting safely comes before the first battle only', async ({ p
   await createInstantBattle(page, await openVenue(page, await createTestVenue()));
   await getButton(page, '返回').click();
   await getButton(page, '立即開戰').click();
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await expect(getButton(page, '取消對戰')).toBeVisible();
 });

@@ -22,7 +22,7 @@ import {
 import { createUniqueId } from '../support/testData.js';
 import { createTestPlayer, createTestSession } from '../support/testPlayers.js';
 
-const REVOKED_NOTICE = '你的帳號已在另一部裝置登入，這部裝置已登出。';
+const REVOKED_NOTICE = '帳號在別處登入，這部裝置已登出。';
 
 async function submitProfile(page, nickname) {
   await page.getByLabel('暱稱').fill(nickname);

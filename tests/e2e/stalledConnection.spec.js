@@ -156,7 +156,7 @@ test('a stalled new battle keeps its input', async ({ page }) => {
   await getButton(page, '立即開戰').click();
   await getControl(page, 'radio', '鋼鐵').click();
   await stallServer(page);
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await acceptSafetyNote(page);
   await expectConnectionMessage(page);
   await expect(getControl(page, 'radio', '鋼鐵')).toBeChecked();

@@ -123,7 +123,7 @@ test('GPS still works when the map does not', async ({ page }) => {
   await signInAsNewPlayer(page, { map: 'failing' });
   await startNewVenue(page, '沒有地圖');
   await getControl(page, 'radio', '在地圖上選').click();
-  await expect(getText(page, /地圖暫時載入不了/)).toBeVisible();
+  await expect(getText(page, /地圖暫時無法載入/)).toBeVisible();
   await getButton(page, '建立場地').click();
   await expect(getControl(page, 'heading', '沒有地圖')).toBeVisible();
 });
@@ -133,7 +133,7 @@ test('an existing venue within 50 m is pointed out before adding another', async
   await signInAsNewPlayer(page, { position: getDestination(venue, 30, 0) });
   await startNewVenue(page, '隔壁');
   await getButton(page, '建立場地').click();
-  await expect(getButton(getSheet(page, '這裡已經有場地了'), venue.name)).toBeVisible();
+  await expect(getButton(getSheet(page, '這裡已經有場地了'), `前往 ${venue.name}`)).toBeVisible();
   await getButton(page, '不是，仍然新增').click();
   await expect(getControl(page, 'heading', '隔壁')).toBeVisible();
 });

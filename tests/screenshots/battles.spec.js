@@ -107,7 +107,7 @@ test('creating and inviting', async ({ page }) => {
   await captureState(page, 'create-battle-scheduled');
   await getControl(page, 'radio', '即時對戰').click();
   await captureState(page, 'create-battle-instant');
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await getButton(page, '邀請附近玩家').click();
   await captureState(page, 'invite-nearby');
   await getButton(page.getByRole('dialog'), '關閉').click();

@@ -12,7 +12,7 @@ import { db, writeDocuments } from '../support/db.js';
 import { captureState } from '../support/screenshots.js';
 import { buildPlayerLocation } from '../support/testData.js';
 
-const EMPTY_AREA_TEXT = '這一帶還沒有人開場';
+const EMPTY_AREA_TEXT = '這一帶還沒有場地';
 
 test('radar and map', async ({ page }) => {
   await signInAsDemoPlayer(page);

@@ -84,6 +84,6 @@ test('reporting a photo', async ({ page }) => {
 test('the safety note', async ({ page }) => {
   await openVenue(page, await createTestVenue({ name: '公館 水岸廣場' }));
   await getButton(page, '立即開戰').click();
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await captureState(page, 'safety-note');
 });

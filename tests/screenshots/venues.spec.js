@@ -61,7 +61,7 @@ test('adding a venue', async ({ page }) => {
   await getButton(page, '建立場地').click();
   await expect(getSheet(page)).toBeVisible();
   await captureState(page, 'add-venue-duplicate');
-  await getButton(getSheet(page), '取消').click();
+  await getButton(getSheet(page), '關閉').click();
   await getControl(page, 'radio', '在地圖上選').click();
   await page.getByTestId('map').click({ position: { x: 120, y: 80 } });
   await captureState(page, 'add-venue-pin');

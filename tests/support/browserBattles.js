@@ -12,7 +12,7 @@ export function acceptSafetyNote(page) {
 export async function createInstantBattle(page, { id: hostId }) {
   await getButton(page, '立即開戰').click();
   await getControl(page, 'radio', '爆烈').click();
-  await getButton(page, '開房等對手').click();
+  await getButton(page, '建立房間').click();
   await acceptSafetyNote(page);
   await expect(getButton(page, '取消對戰')).toBeVisible();
   const battles = await db

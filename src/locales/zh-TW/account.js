@@ -3,11 +3,11 @@ export const signIn = {
   description: '從木陀螺到 X 世代，全台 22 縣市一起排名',
   google: '使用 Google 帳戶登入',
   privacyNote: '其他玩家永遠看不到你的精確位置',
-  otherDeviceTitle: '這個帳號正在另一部裝置使用',
+  otherDeviceTitle: '帳號已在其他裝置登入',
   otherDeviceMessage: '一個帳號同時只能登入一部裝置。繼續的話，另一部裝置會被登出。',
   otherDeviceConfirm: '在這部裝置繼續',
   notices: {
-    SESSION_REVOKED: '你的帳號已在另一部裝置登入，這部裝置已登出。',
+    SESSION_REVOKED: '帳號在別處登入，這部裝置已登出。',
     SIGNED_OUT_OFFLINE: '已在離線時登出，你最多 30 分鐘後才會從雷達上消失。',
     ACCOUNT_DELETED: '你的帳號已經刪除，謝謝你來尬陀。',
     UNAUTHENTICATED: '登入已失效，請重新登入。',

@@ -22,7 +22,7 @@ export const battle = {
 export const createBattle = {
   title: '建立對戰',
   typeLabel: '對戰方式',
-  instantHint: '現在就開房，60 分鐘內開始對戰即可。',
+  instantHint: '房間會保留 60 分鐘，等對手加入。',
   startTime: '開始時間（台灣時間）',
   startTimeRange: '15 分鐘後至 14 天內',
   day: '日期',
@@ -32,7 +32,7 @@ export const createBattle = {
   hourOption: '{{hour}} 時',
   minuteOption: '{{minute}} 分',
   maxPlayers: '人數上限',
-  submitInstant: '開房等對手',
+  submitInstant: '建立房間',
   submitScheduled: '預約 {{startTime}}',
 };
 
@@ -98,9 +98,9 @@ export const results = {
   winCount: '已贏 {{winCount}} 場',
   winner: '{{nickname}} 勝',
   undo: '撤銷第 {{matchNumber}} 場',
-  recordHint: '點一下贏的玩家，就記下一場',
+  recordHint: '點選贏家，記錄這一場',
   pairCapNote: '同一組對手每天最多計分 {{maxMatchCount}} 場',
-  limitNote: '一場對戰最多記錄 {{maxMatchCount}} 場',
+  limitNote: '每個房間最多記錄 {{maxMatchCount}} 場',
   submit: '送出 {{matchCount}} 場結果',
   submitEmpty: '送出結果',
   submitTitle: '送出結果並結束對戰？',
@@ -111,6 +111,8 @@ export const results = {
   confirmedByMe: '你已確認',
   autoConfirmed: '自動確認',
   notScored: '不計分',
+  ownRecord: '你 {{wins}} 勝 {{losses}} 敗，對嗎？',
+  autoConfirmNote: '沒有回應會自動確認',
   yourTurn: '等你確認',
   confirmAll: '全部確認（{{matchCount}} 場）',
   confirmOne: '確認結果',
@@ -122,7 +124,7 @@ export const results = {
 };
 
 export const outcome = {
-  stamps: { WIN: '勝利', LOSS: '再接再厲', DRAW: '平手' },
+  stamps: { WIN: '勝利', LOSS: '落敗', DRAW: '平手' },
   wins: '獲勝 {{wins}} 場',
   losses: '落敗 {{losses}} 場',
   streakBonus: '連勝加成',
@@ -157,7 +159,7 @@ export const myBattles = {
   title: '我的對戰',
   activeSummary: '{{battleCount}} 場進行中或已預約',
   idleSummary: '目前沒有進行中的對戰',
-  awaitingMe: '有對戰結果等你確認',
+  awaitingMe: '對戰結果等你確認',
   view: '查看',
   taskCount: '{{taskCount}} 件事等你處理',
   active: '進行中與已預約',

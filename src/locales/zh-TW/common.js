@@ -12,11 +12,11 @@ export const common = {
   openSettings: '前往設定',
   reconnecting: '連線中斷，正在重新連線…',
   cachedAt: '這是{{time}} 的資料',
-  loadFailed: '暫時載入不了',
+  loadFailed: '暫時無法載入',
   offlineTitle: '目前沒有網路',
   offlineMessage: '連上網路後會自動載入。',
   crashTitle: '陀螺飛出場外了',
-  crashMessage: '尬陀發生了預期外的錯誤，已儲存的資料都還在。',
+  crashMessage: '發生錯誤，已儲存的資料都還在。',
   restart: '重新開始',
   generationFilter: '世代篩選',
   discardTitle: '放棄這些變更？',
@@ -36,7 +36,7 @@ export const time = {
   dateWithWeekday: '{{date}}（{{weekday}}）',
   days: '{{dayCount}} 天',
   hours: '{{hourCount}} 小時',
-  minutes: '{{minuteCount}} 分',
+  minutes: '{{minuteCount}} 分鐘',
   weekdays: ['日', '一', '二', '三', '四', '五', '六'],
 };
 

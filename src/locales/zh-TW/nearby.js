@@ -20,8 +20,8 @@ export const nearby = {
   noBattles: '目前沒有對戰',
   openBattles: '{{battleCount}} 場對戰招募中',
   scheduledBattle: '{{startTime}} 有預約對戰',
-  emptyAreaTitle: '這一帶還沒有人開場',
-  emptyAreaMessage: '把你常去的地方加成場地，當第一個開戰的人。',
+  emptyAreaTitle: '這一帶還沒有場地',
+  emptyAreaMessage: '新增常去的場地，當第一個開戰的人。',
   noPlayers: '最近 30 分鐘沒有玩家出現',
   noPlayersOfGeneration: '附近暫時沒有「{{generation}}」玩家',
   noPlayersHint: '雷達每分鐘會自動重新掃描。',
@@ -34,7 +34,7 @@ export const nearby = {
 export const nearbyMap = {
   label: '附近地圖',
   recenter: '回到我的位置',
-  failedTitle: '地圖暫時載入不了',
+  failedTitle: '地圖暫時無法載入',
   failedMessage: '雷達不需要地圖，一樣找得到玩家和場地。',
   useRadar: '改用雷達',
   normalReviews: '{{reviewCount}} 人回報正常',
@@ -54,7 +54,7 @@ export const locationAccess = {
   deniedMessage: '尬陀用你的位置搜尋 5 公里內的玩家和場地。\n其他玩家只會看到大概的範圍。',
   allow: '允許使用定位',
   servicesOffTitle: '手機的定位服務關閉了',
-  servicesOffMessage: '請到系統設定開啟定位服務，回來後雷達會自動開始掃描。',
+  servicesOffMessage: '開啟定位服務後，雷達會自動掃描。',
   unavailableTitle: '收不到定位',
   unavailableMessage: '室內或地下室的訊號比較弱，請到空曠處再試一次。',
 };

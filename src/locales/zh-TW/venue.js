@@ -52,7 +52,7 @@ export const addVenue = {
   gpsNote: '會使用你現在站的位置',
   pinHint: '點一下地圖，把圖釘放在場地上',
   pinNote: '圖釘距離你 {{distance}}',
-  mapUnavailable: '地圖暫時載入不了，你還是可以用目前位置新增。',
+  mapUnavailable: '地圖暫時無法載入，你還是可以用目前位置新增。',
   approximateLocation: '目前只有大概位置，請開啟精確位置或改在地圖上選',
   publicWarning: '位置會精確地公開，請不要新增住家。',
   photo: '照片',
@@ -60,6 +60,8 @@ export const addVenue = {
   submit: '建立場地',
   duplicateTitle: '這裡已經有場地了',
   duplicateMessage: '50 公尺內有這些場地，是同一個地方嗎？',
+  openDuplicate: '是，前往',
+  openDuplicateLabel: '前往 {{name}}',
   duplicateConfirm: '不是，仍然新增',
   created: '場地建立好了',
 };

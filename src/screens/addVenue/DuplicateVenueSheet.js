@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { Icon } from '../../components/Icon';
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
 import { VenueMarker } from '../../components/VenueMarker';
 import { formatDistance } from '../../lib/formatDistance';
-import { colors } from '../../theme';
 
-export function DuplicateVenueSheet({ duplicates, onOpenVenue, ...sheetProps }) {
+export function DuplicateVenueSheet({ duplicates, onOpenVenue, onConfirm, onClose }) {
   const { t } = useTranslation();
   return (
-    <ConfirmationSheet
+    <Sheet
       title={t('addVenue.duplicateTitle')}
       message={t('addVenue.duplicateMessage')}
-      confirmLabel={t('addVenue.duplicateConfirm')}
-      {...sheetProps}
+      onClose={onClose}
     >
       <View>
         {duplicates.map((venue) => (
@@ -24,11 +22,18 @@ export function DuplicateVenueSheet({ duplicates, onOpenVenue, ...sheetProps }) 
             leading={<VenueMarker />}
             title={venue.name}
             subtitle={t('venue.distance', { distance: formatDistance(venue.distanceMeters) })}
-            trailing={<Icon name="forward" color={colors.foregroundTertiary} />}
-            onPress={() => onOpenVenue(venue.id)}
+            trailing={
+              <Button
+                isCompact
+                label={t('addVenue.openDuplicate')}
+                accessibilityLabel={t('addVenue.openDuplicateLabel', { name: venue.name })}
+                onPress={() => onOpenVenue(venue.id)}
+              />
+            }
           />
         ))}
       </View>
-    </ConfirmationSheet>
+      <Button variant="secondary" label={t('addVenue.duplicateConfirm')} onPress={onConfirm} />
+    </Sheet>
   );
 }

@@ -8,10 +8,11 @@ import { Sheet } from '../../components/Sheet';
 import { Caption, Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { getErrorMessage } from '../../lib/getErrorMessage';
+import { useOwnTops } from '../../queries/useOwnTops';
 import { useTopActions } from '../../queries/useTopActions';
 import { colors, layout } from '../../theme';
 
-function RefusedEditCard({ edit }) {
+function RefusedEditCard({ edit, canRetry }) {
   const { t } = useTranslation();
   const { retryEdit, retryEditWithoutPhoto, discardEdit } = useTopActions();
   const partsText = (edit.top ?? edit.changes)?.partsText;
@@ -21,13 +22,15 @@ function RefusedEditCard({ edit }) {
       <Caption color={colors.warning}>{getErrorMessage(edit)}</Caption>
       {partsText ? <Caption selectable>{partsText}</Caption> : null}
       <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="light"
-          label={t('common.retry')}
-          onPress={() => retryEdit(edit)}
-        />
-        {edit.newPhotoKey && (
+        {canRetry && (
+          <Button
+            isCompact
+            variant="light"
+            label={t('common.retry')}
+            onPress={() => retryEdit(edit)}
+          />
+        )}
+        {canRetry && edit.newPhotoKey && (
           <Button
             isCompact
             variant="secondary"
@@ -50,6 +53,12 @@ function RefusedEditCard({ edit }) {
 export function RefusedEditsNotice({ edits }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const tops = useOwnTops().data;
+
+  // An update can succeed once its top exists, which a retried create may bring about.
+  function canRetry({ type, topId }) {
+    return type !== 'UPDATE' || tops?.some(({ id }) => id === topId);
+  }
   return (
     <>
       <NoticeBar
@@ -65,7 +74,7 @@ export function RefusedEditsNotice({ edits }) {
           onClose={sheet.close}
         >
           {edits.map((edit) => (
-            <RefusedEditCard key={edit.id} edit={edit} />
+            <RefusedEditCard key={edit.id} edit={edit} canRetry={canRetry(edit)} />
           ))}
         </Sheet>
       )}

@@ -3,14 +3,15 @@ import { FlashList } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { CachedDataNotice } from '../../components/CachedDataNotice';
 import { EmptyState } from '../../components/EmptyState';
+import { FindBattleButton } from '../../components/FindBattleButton';
 import { NextPageState } from '../../components/NextPageState';
 import { QueryState } from '../../components/QueryState';
 import { ListSkeleton } from '../../components/Skeleton';
+import { Caption } from '../../components/Text';
 import { useSession } from '../../queries/SessionContext';
 import { useLeaderboard } from '../../queries/useLeaderboard';
 import { applyOpacity, colors, medalColors, spacing } from '../../theme';
@@ -19,12 +20,11 @@ import { Podium } from './Podium';
 import { RankRow } from './RankRow';
 import { createRankItems } from './rankRows';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 70, minimumViewTime: 0 };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 95, minimumViewTime: 0 };
 const OWN_ROW_CLEARANCE = 96;
 
 function EmptyLeaderboard({ board }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const area = t(board.county ? `counties.${board.county}` : 'ranks.national');
   return (
     <EmptyState
@@ -33,11 +33,7 @@ function EmptyLeaderboard({ board }) {
       title={t('ranks.emptyTitle')}
       message={t('ranks.emptyMessage', { area, generation: t(`generations.${board.generation}`) })}
     >
-      <Button
-        icon="radar"
-        label={t('stats.findBattle')}
-        onPress={() => navigation.navigate('Nearby')}
-      />
+      <FindBattleButton />
     </EmptyState>
   );
 }
@@ -45,6 +41,7 @@ function EmptyLeaderboard({ board }) {
 /** `isOwnBoard` says that the signed-in player competes on `board`. */
 export function Leaderboard({ board, isOwnBoard }) {
   const navigation = useNavigation();
+  const { t } = useTranslation();
   const { playerId } = useSession();
   const leaderboard = useLeaderboard(board, { isPersisted: isOwnBoard });
   const rows = leaderboard.data;
@@ -98,7 +95,16 @@ export function Leaderboard({ board, isOwnBoard }) {
         onViewableItemsChanged={handleViewableItemsChanged}
         onEndReached={leaderboard.loadMore}
         contentContainerStyle={styles.content}
-        ListFooterComponent={<NextPageState nextPage={leaderboard.nextPage} />}
+        ListFooterComponent={
+          items.length === 1 ? (
+            <View style={styles.openRanks}>
+              <Caption align="center">{t('ranks.fewPlayers')}</Caption>
+              <FindBattleButton />
+            </View>
+          ) : (
+            <NextPageState nextPage={leaderboard.nextPage} />
+          )
+        }
       />
       {isOwnBoard && !isOwnRowVisible && (
         <LinearGradient
@@ -115,6 +121,7 @@ export function Leaderboard({ board, isOwnBoard }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: OWN_ROW_CLEARANCE },
+  openRanks: { gap: spacing.md, padding: spacing.xl },
   ownRow: {
     position: 'absolute',
     left: 0,

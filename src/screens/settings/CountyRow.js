@@ -1,4 +1,4 @@
-import { getNextCountyChangeAt, MINUTE_MS } from '@gatuo/functions/domain';
+import { getNextCountyChangeAt, isCountyLocked, MINUTE_MS } from '@gatuo/functions/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -43,7 +43,7 @@ export function CountyRow({ player }) {
   const picker = useDisclosure();
   const [chosenCounty, setChosenCounty] = useState(null);
   const nextChangeAt = getNextCountyChangeAt(player.countyChangedAt);
-  const isLocked = nextChangeAt !== null && nowMs < nextChangeAt;
+  const isLocked = isCountyLocked(player.countyChangedAt, nowMs);
   const lockText = isLocked
     ? t('countyChange.lockedUntil', { nextChangeTime: formatDateTime(nextChangeAt) })
     : undefined;

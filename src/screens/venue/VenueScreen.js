@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FindBattleButton } from '../../components/FindBattleButton';
 import { Footer } from '../../components/Footer';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { QueryState } from '../../components/QueryState';
@@ -37,11 +38,7 @@ export function VenueScreen({ navigation, route }) {
           title={t('venue.hiddenTitle')}
           message={t('venue.hiddenMessage')}
         >
-          <Button
-            icon="radar"
-            label={t('venue.backToNearby')}
-            onPress={() => navigation.popTo('Home', { screen: 'Nearby' })}
-          />
+          <FindBattleButton label={t('venue.backToNearby')} />
         </EmptyState>
       );
     }

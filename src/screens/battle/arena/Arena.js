@@ -11,6 +11,8 @@ import { ArenaFloor } from './ArenaFloor';
 
 const ORBIT_PERIOD_MS = 7200;
 const COLLISIONS_PER_ORBIT = 4;
+// A full turn would take the tops out of the flattened arena.
+const SWING_RADIANS = 0.6;
 const SPIN_PERIOD_MS = 520;
 const SPARK_PATH = 'M44 30L38 6M55 28L66 2M62 36L80 22M45 70L37 95M56 72L64 97M36 62L20 76';
 
@@ -22,13 +24,13 @@ function getSeparation(progress) {
 
 function OrbitingTop({ side, progress, impact, size, reach, ...topProps }) {
   const orbitStyle = useAnimatedStyle(() => {
-    const angle = progress.get() * 2 * Math.PI;
-    const distance =
-      (size * 0.44 + reach * getSeparation(progress.get())) * (1 - 0.4 * impact.get());
+    const angle = SWING_RADIANS * Math.sin(progress.get() * 2 * Math.PI);
+    const gap = reach * getSeparation(progress.get()) * (1 - impact.get());
+    const contactDistance = size * 0.45;
     return {
       transform: [
-        { translateX: side * distance * Math.cos(angle) },
-        { translateY: side * distance * Math.sin(angle) * 0.34 },
+        { translateX: side * (contactDistance + gap) * Math.cos(angle) },
+        { translateY: side * contactDistance * Math.sin(angle) },
       ],
     };
   });
@@ -49,7 +51,7 @@ export function Arena({ generation, impact }) {
     progress,
     impact,
     size: height * 0.5,
-    reach: width * 0.19,
+    reach: width * 0.15,
     isSideView: generation === 'WOOD',
   };
 

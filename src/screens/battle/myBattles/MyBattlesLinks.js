@@ -36,7 +36,7 @@ export function MyBattlesButton({ isFloating = false }) {
   const { count, color, linkProps } = useMyBattlesLink();
   return (
     <View style={isFloating && styles.floating}>
-      <IconButton variant="outlined" icon="battle" {...linkProps} />
+      <IconButton variant="outlined" icon="calendar" {...linkProps} />
       <CountBadge value={count} color={color} />
     </View>
   );
@@ -47,7 +47,7 @@ export function MyBattlesCard() {
   const { summary, count, color, linkProps } = useMyBattlesLink();
   return (
     <Card {...linkProps} style={styles.card}>
-      <Icon name="battle" color={color} />
+      <Icon name="calendar" color={color} />
       <Text variant="label">{t('myBattles.title')}</Text>
       <Caption
         color={count > 0 ? color : colors.foregroundTertiary}

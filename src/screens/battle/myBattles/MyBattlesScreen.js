@@ -2,8 +2,8 @@ import { getEffectiveState, getMatchesAwaitingPlayer } from '@gatuo/functions/do
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FindBattleButton } from '../../../components/FindBattleButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -71,7 +71,7 @@ function CardSection({ title, children }) {
   );
 }
 
-export function MyBattlesScreen({ navigation }) {
+export function MyBattlesScreen() {
   const { t } = useTranslation();
   const { activeBattles, awaitingBattles, invitations, nowMs } = useBattleTasks();
   const endedQuery = useEndedBattles();
@@ -105,11 +105,7 @@ export function MyBattlesScreen({ navigation }) {
         title={t('myBattles.emptyTitle')}
         message={t('myBattles.emptyMessage')}
       >
-        <Button
-          icon="radar"
-          label={t('stats.findBattle')}
-          onPress={() => navigation.popTo('Home', { screen: 'Nearby' })}
-        />
+        <FindBattleButton />
       </EmptyState>
     );
   }

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeBar } from '../../../components/NoticeBar';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatTimeLeft } from '../../../lib/formatDuration';
 import { joinDetails } from '../../../lib/joinDetails';
 import { useBattleTasks } from '../../../queries/BattleTasksProvider';
@@ -34,7 +35,8 @@ export function TaskBanner() {
   const { t } = useTranslation();
   const route = useRoute();
   const { awaitingBattles, invitations, nowMs } = useBattleTasks();
-  if (route.name === 'MyBattles') return null;
+  // Offline neither can be answered, and the reconnecting bar needs the space.
+  if (!useIsOnline() || route.name === 'MyBattles') return null;
 
   const openBattleId = route.params?.battleId;
   const battle = awaitingBattles.find(({ id }) => id !== openBattleId);

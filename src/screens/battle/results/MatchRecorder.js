@@ -7,24 +7,23 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Section } from '../../../components/Section';
-import { Stamp } from '../../../components/Stamp';
-import { Caption, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { playTapHaptic } from '../../../lib/haptics';
 import { colors, layout, spacing } from '../../../theme';
 import { useRoom } from '../room/RoomContext';
+import { countResults } from './countResults';
 import { MatchRow } from './MatchRow';
 import { PairSheet } from './PairSheet';
 
 function WinnerButton({ player, matches, onPress }) {
   const { t } = useTranslation();
   const { playerId } = useRoom();
-  const winCount = matches.filter(({ winnerId }) => winnerId === player.id).length;
-  const isLastWinner = matches[matches.length - 1]?.winnerId === player.id;
+  const winCount = countResults(matches, player.id).wins;
   return (
     <Card
       label={t('results.recordWin', { nickname: player.nickname })}
-      tintColor={isLastWinner ? colors.accent : undefined}
+      accessibilityValue={{ text: t('results.winCount', { winCount }) }}
       isDisabled={matches.length >= MAX_MATCHES_PER_BATTLE}
       onPress={onPress}
       style={styles.winnerButton}
@@ -37,10 +36,9 @@ function WinnerButton({ player, matches, onPress }) {
       <Text variant="label" numberOfLines={1} style={styles.nickname}>
         {player.nickname}
       </Text>
-      <Caption>{t('results.winCount', { winCount })}</Caption>
-      {isLastWinner && (
-        <Stamp label={t('stats.win')} color={colors.accent} variant="tag" style={styles.stamp} />
-      )}
+      <Text variant="control" color={winCount > 0 ? colors.accent : colors.foregroundTertiary}>
+        {t('results.winCount', { winCount })}
+      </Text>
     </Card>
   );
 }
@@ -107,6 +105,5 @@ const styles = StyleSheet.create({
   pair: { ...layout.row, marginBottom: spacing.xs },
   winnerButton: { flex: 1, alignItems: 'center', gap: spacing.xs / 2 },
   nickname: { maxWidth: '100%', marginTop: spacing.xs },
-  stamp: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   versus: { fontWeight: '800', transform: [{ rotate: '-9deg' }] },
 });

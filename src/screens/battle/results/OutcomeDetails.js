@@ -45,7 +45,10 @@ export function OutcomeDetails({ outcome }) {
       t('outcome.unscored'),
       t('outcome.unscoredValue', { matchCount: unscoredCount }),
     ],
-    [t('outcome.streak'), t('outcome.streakValue', { streak: outcome.streak })],
+    outcome.streak > 0 && [
+      t('outcome.streak'),
+      t('outcome.streakValue', { streak: outcome.streak }),
+    ],
     stats && [
       t('outcome.rank', { county: t(`counties.${stats.county}`) }),
       rank ? t('ranks.position', { rank: formatNumber(rank) }) : '—',
@@ -54,7 +57,7 @@ export function OutcomeDetails({ outcome }) {
 
   return (
     <>
-      <Card bracketColor={colors.accent} style={styles.card}>
+      <Card bracketColor={wins > losses ? colors.accent : colors.borderStrong} style={styles.card}>
         {rows.map(([label, value], rowIndex) => (
           <Fragment key={label}>
             {rowIndex > 0 && <Divider />}

@@ -13,16 +13,15 @@ import { formatNumber, formatPointChange } from '../../../lib/formatStats';
 import { playSuccessHaptic } from '../../../lib/haptics';
 import { colors, spacing } from '../../../theme';
 import { useRoom } from '../room/RoomContext';
+import { countResults } from './countResults';
 
-const RESULT_COLORS = { WIN: colors.accent, DRAW: colors.warning, LOSS: colors.venue };
+const RESULT_COLORS = { WIN: colors.accent, DRAW: colors.warning, LOSS: colors.danger };
 const SPIN_PERIOD_MS = 4000;
 
-/** Judged by all of the player's matches, including any past the pair cap. */
 function getResult({ matchResults }, playerId) {
-  const winCount = matchResults.filter(({ winnerId }) => winnerId === playerId).length;
-  const lossCount = matchResults.filter(({ loserId }) => loserId === playerId).length;
-  if (winCount === lossCount) return 'DRAW';
-  return winCount > lossCount ? 'WIN' : 'LOSS';
+  const { wins, losses } = countResults(matchResults, playerId);
+  if (wins === losses) return 'DRAW';
+  return wins > losses ? 'WIN' : 'LOSS';
 }
 
 export function OutcomeHero({ outcome: { pointsBefore, pointsAfter } }) {
@@ -71,5 +70,5 @@ export function OutcomeHero({ outcome: { pointsBefore, pointsAfter } }) {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
   glow: { top: -spacing.sm, left: -spacing.gutter, right: -spacing.gutter, bottom: -spacing.xl },
-  stamp: { position: 'absolute', top: spacing.md, right: 0 },
+  stamp: { position: 'absolute', top: spacing.md, right: spacing.sm },
 });

@@ -9,7 +9,9 @@ export function Clock({ targetAt, isElapsed = false, ...textProps }) {
   const nowMs = useNow(SECOND_MS);
   return (
     <Text role="timer" {...textProps}>
-      {formatClock(isElapsed ? nowMs - targetAt : targetAt - nowMs)}
+      {isElapsed
+        ? formatClock(nowMs - targetAt).replace(/^00:/, '')
+        : formatClock(targetAt - nowMs)}
     </Text>
   );
 }

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Footer } from '../../../components/Footer';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { formatTimeLeft } from '../../../lib/formatDuration';
+import { joinDetails } from '../../../lib/joinDetails';
 import { useConfirmMatchResults } from '../../../queries/useBattleActions';
 import { layout } from '../../../theme';
+import { countResults } from '../results/countResults';
 import { DisputeSheet } from '../results/DisputeSheet';
 import { MatchList } from '../results/MatchList';
 import { RoomBody } from './RoomBody';
-import { RoomCard, RoomCountdown } from './RoomCard';
+import { RoomCard, RoomCountdown, RoomMessage } from './RoomCard';
 import { useRoom } from './RoomContext';
 
 function ConfirmationActions({ battle, matches }) {
@@ -42,14 +45,24 @@ function ConfirmationActions({ battle, matches }) {
 
 export function ConfirmationRoom() {
   const { t } = useTranslation();
-  const { battle, playerId } = useRoom();
+  const { battle, playerId, nowMs } = useRoom();
   const ownMatches = getMatchesAwaitingPlayer(battle, playerId);
   return (
     <>
       <RoomBody>
         {/* Without the artwork, the results to confirm stay in view on a small phone. */}
         <RoomCard hasArtwork={ownMatches.length === 0}>
-          <RoomCountdown label={t('room.untilAutoConfirm')} targetAt={battle.deadlineAt} />
+          {ownMatches.length > 0 ? (
+            <RoomMessage
+              title={t('results.ownRecord', countResults(battle.matchResults, playerId))}
+              message={joinDetails(
+                t('results.autoConfirmNote'),
+                formatTimeLeft(battle.deadlineAt, nowMs),
+              )}
+            />
+          ) : (
+            <RoomCountdown label={t('room.untilAutoConfirm')} targetAt={battle.deadlineAt} />
+          )}
         </RoomCard>
         <MatchList />
       </RoomBody>

@@ -36,7 +36,7 @@ function ParticipantSeat({ participantId }) {
         color={participantId === playerId ? colors.accent : undefined}
       />
       <View style={layout.fill}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {player.nickname}
         </Text>
         <Caption numberOfLines={1} color={isHost ? colors.warning : colors.foregroundTertiary}>

@@ -1,13 +1,12 @@
 import { calculateWinPoints } from '@gatuo/functions/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { generationImages } from '../../../assets/artwork';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { FindBattleButton } from '../../../components/FindBattleButton';
 import { GenerationFilter } from '../../../components/GenerationFilter';
 import { getMainGeneration } from '../../../lib/getMainGeneration';
 import { generationColors, layout } from '../../../theme';
@@ -16,7 +15,6 @@ import { TrendCard } from './TrendCard';
 
 function UnplayedGeneration({ generation, isOwn }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const color = generationColors[generation];
   return (
     <Card tintColor={color} bracketColor={color}>
@@ -29,13 +27,7 @@ function UnplayedGeneration({ generation, isOwn }) {
           points: calculateWinPoints(0),
         })}
       >
-        {isOwn && (
-          <Button
-            icon="radar"
-            label={t('stats.findBattle')}
-            onPress={() => navigation.popTo('Home', { screen: 'Nearby' })}
-          />
-        )}
+        {isOwn && <FindBattleButton />}
       </EmptyState>
     </Card>
   );

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { Glow } from '../../../components/Glow';
 import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
+import { Tag } from '../../../components/Tag';
 import { Caption } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { VenueMarker } from '../../../components/VenueMarker';
@@ -18,8 +19,6 @@ import { useGalleryPhotos } from './useGalleryPhotos';
 
 const ADD_TILE_WIDTH = 84;
 const GALLERY_HEIGHT = 168;
-// With several photos, the edge of the next one shows that the row scrolls.
-const NEXT_PHOTO_VISIBLE_WIDTH = 28;
 
 export function VenueGallery({ venue }) {
   const { t } = useTranslation();
@@ -27,10 +26,7 @@ export function VenueGallery({ venue }) {
   const photos = useGalleryPhotos(venue);
   const addSheet = useDisclosure();
   const listWidth = useWindowDimensions().width - 2 * spacing.gutter - ADD_TILE_WIDTH - spacing.sm;
-  const tileStyle = [
-    styles.tile,
-    { width: photos.length > 1 ? listWidth - NEXT_PHOTO_VISIBLE_WIDTH : listWidth },
-  ];
+  const tileStyle = [styles.tile, { width: listWidth }];
 
   function renderPhoto({ item: photo, index: photoIndex }) {
     return (
@@ -45,6 +41,13 @@ export function VenueGallery({ venue }) {
         <Icon name="image" size={28} color={colors.borderStrong} />
         <Photo photoKey={photo.key} transition={150} style={styles.photo} />
         <PhotoStatusTag photo={photo} style={styles.statusTag} />
+        {photos.length > 1 && (
+          <Tag
+            label={`${photoIndex + 1}/${photos.length}`}
+            color={colors.foreground}
+            style={styles.counter}
+          />
+        )}
       </Card>
     );
   }
@@ -59,7 +62,7 @@ export function VenueGallery({ venue }) {
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
-        contentContainerStyle={layout.stack}
+        pagingEnabled
         ListEmptyComponent={
           <Card style={tileStyle}>
             <Glow color={colors.venue} />
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
   tile: { ...layout.center, gap: spacing.sm, height: GALLERY_HEIGHT },
   photo: { ...layout.overlay, borderRadius: radius.card - 1 },
   statusTag: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '100%' },
+  counter: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   addTile: { ...layout.placeholder, width: ADD_TILE_WIDTH },
 });
