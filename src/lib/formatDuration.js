@@ -16,7 +16,7 @@ export function formatClock(durationMs) {
   return `${hoursAndMinutes}:${padNumber((remainingMs % MINUTE_MS) / SECOND_MS)}`;
 }
 
-/** The time until `deadlineAt` in its largest whole unit: 剩 23 小時, or 剩 42 分. */
+/** The time until `deadlineAt` in its largest whole unit: 剩 23 小時, or 剩 42 分鐘. */
 export function formatTimeLeft(deadlineAt, nowMs) {
   const remainingMs = Math.max(0, deadlineAt - nowMs);
   const duration =

@@ -12,7 +12,7 @@ test.each([
 
 test.each([
   [23.9 * HOUR_MS, '剩 23 小時'],
-  [41.5 * MINUTE_MS, '剩 42 分'],
+  [41.5 * MINUTE_MS, '剩 42 分鐘'],
 ])('formatTimeLeft shows %d ms as %s', (remainingMs, expectedText) => {
   expect(formatTimeLeft(remainingMs, 0)).toBe(expectedText);
 });
