@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { getMatchRecordRef } from '../../functions/stats/statsDocuments.js';
 import { fetchRank, watchLeaderboard } from '../../src/api/leaderboardApi.js';
 import { fetchHeadToHead, fetchHistoryPage } from '../../src/api/statsApi.js';
 import { createIsolatedDb, writeDocuments } from '../support/db.js';
@@ -58,7 +59,9 @@ test('history pages hold every match once, newest first, across a battle boundar
     const id = createUniqueId();
     const matches = Array(12).fill([playerId, opponentId]);
     await scoreTestBattle(db, { id, generation: 'X', matches, submittedAt });
-    expectedIds.unshift(...matches.map((_match, index) => `${id}_${index}`).reverse());
+    expectedIds.unshift(
+      ...matches.map((_match, index) => getMatchRecordRef(db, id, index).id).reverse(),
+    );
   }
   const firstPage = await fetchHistoryPage(client, playerId, null);
   const lastPage = await fetchHistoryPage(client, playerId, firstPage.nextCursor);
