@@ -1,6 +1,7 @@
-import { calculateBattleScore, getPairDayKey, INITIAL_STATS } from '../domain/index.js';
+import { calculateBattleScore, INITIAL_STATS } from '../domain/index.js';
 import { writePlayerSummary } from '../players/writePlayerSummary.js';
 import { awardBadges } from './awardBadges.js';
+import { countScoredMatch, readScoredPairDayKeys } from './pairDays.js';
 import { readPlayerProgress } from './readPlayerProgress.js';
 import { getLeaderboardFields, getMatchRecordRef, getStatsRef } from './statsDocuments.js';
 
@@ -17,18 +18,6 @@ async function readExistingPlayers(context, { matchResults }) {
     [...playerIds].map((playerId) => readPlayerProgress(context, playerId)),
   );
   return progressList.filter(Boolean);
-}
-
-async function readScoredPairDayKeys({ db, transaction }, { matchResults, resultsSubmittedAt }) {
-  // 8 players form 28 pairs, within the 30 values that an `in` filter takes.
-  const keys = new Set(matchResults.map((match) => getPairDayKey(match, resultsSubmittedAt)));
-  const { docs } = await transaction.get(
-    db
-      .collection('matchRecords')
-      .where('pairDayKey', 'in', [...keys])
-      .where('isScored', '==', true),
-  );
-  return docs.map((record) => record.get('pairDayKey'));
 }
 
 /** Returns the codes of the badges that the new `stats` earn. */
@@ -71,6 +60,7 @@ export async function scoreBattle(context, battle) {
 
   for (const record of matchRecords) {
     transaction.create(getMatchRecordRef(db, battle.id, record.matchIndex), record);
+    if (record.isScored) countScoredMatch(context, record.pairDayKey);
   }
   for (const progress of progressList) {
     const outcome = outcomes[progress.playerId];

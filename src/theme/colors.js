@@ -36,7 +36,8 @@ export const badgeColors = {
   FIVE_VENUES_REVIEWED: colors.venue,
 };
 
-export const avatarColors = [...Object.values(generationColors), colors.venue, colors.accent];
+// The accent is reserved for the signed-in player's own avatar.
+export const avatarColors = [...Object.values(generationColors), colors.venue];
 
 function parseChannels(hexColor) {
   return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));

@@ -92,6 +92,7 @@ for (const name of [
   'nicknames',
   'rateLimits',
   'venueCreators',
+  'pairDays',
   'incomingBlocks',
   'reports',
   'media',

@@ -18,6 +18,7 @@ const SERVER_WRITTEN_COLLECTIONS = [
   'badges',
   'rateLimits',
   'venueCreators',
+  'pairDays',
   'incomingBlocks',
   'reports',
   'media',
