@@ -68,7 +68,7 @@ test('the uid remains only in battles and matchRecords, and the nickname and ema
   const fixture = await createDeletionFixture();
   const { db, player } = fixture;
   await writePlayerActivity(fixture);
-  const unrelatedCollections = ['mediaFiles', 'venues'];
+  const unrelatedCollections = ['mediaFiles', 'pairDays', 'venues'];
   assert.deepEqual(
     await findCollections(db, player.playerId),
     (await findCollections(db, '')).filter((name) => !unrelatedCollections.includes(name)),
