@@ -103,7 +103,9 @@ service cloud.firestore {
     }
 
     match /venues/{venueId} {
-      allow read: if isActive();
+      // A hidden venue may be somebody's home, so only a player who has its id can read it.
+      allow get: if isActive();
+      allow list: if isActive() && resource.data.status == 'ACTIVE';
     }
 
     // Photos and reviews have no `get`, whose outcome could tell whether another player's exists.
@@ -117,8 +119,18 @@ service cloud.firestore {
 
     // Listing another player's battles would reveal where they are going to be.
     match /battles/{battleId} {
-      allow get: if isActive();
-      allow list: if isActive() && request.auth.uid in resource.data.participantIds;
+      function isParticipant() {
+        return request.auth.uid in resource.data.participantIds;
+      }
+
+      function isBlockedByParticipant() {
+        let blocksPath = /databases/$(database)/documents/incomingBlocks/$(request.auth.uid);
+        return exists(blocksPath)
+          && get(blocksPath).data.blockerIds.hasAny(resource.data.participantIds);
+      }
+
+      allow get: if isActive() && (resource == null || isParticipant() || !isBlockedByParticipant());
+      allow list: if isActive() && isParticipant();
     }
 
     match /invitations/{invitationId} {

@@ -6,6 +6,7 @@ import * as domain from './domain/index.js';
 import {
   requireGoogleSignIn,
   requireSession,
+  requireSessionClaim,
   requireSessionOrDeletion,
 } from './lib/authorization.js';
 import { createCallable } from './lib/createCallable.js';
@@ -59,7 +60,11 @@ export const blockPlayer = createCallable(safety.blockPlayer, domain.blockAction
 export const unblockPlayer = createCallable(safety.unblockPlayer, domain.blockActionSchema);
 export const reportContent = createCallable(safety.reportContent, domain.reportContentSchema);
 
-export const searchNearby = createCallable(nearby.searchNearby, domain.searchNearbySchema);
+export const searchNearby = createCallable(
+  nearby.searchNearby,
+  domain.searchNearbySchema,
+  requireSessionClaim,
+);
 
 export const setPinnedTops = createCallable(tops.setPinnedTops, domain.setPinnedTopsSchema);
 export const handleTopWrite = createWriteTrigger('tops', tops.handleTopWrite);

@@ -49,14 +49,14 @@ function planJoins(context, battle) {
   const inviteeIds = getInviteeIds(context, battle);
   const playerIds = inviteeIds.filter((inviteeId) => isOpponent(context, inviteeId));
 
-  // An invitee's seat is reserved, and a room for more than two keeps one free for an invitation.
-  const seatHolderIds = new Set([...battle.participantIds, ...inviteeIds]);
-  const hasSpareSeat = seatHolderIds.size < Math.max(2, battle.maxPlayers - 1);
+  // An invitee's slot is reserved, and a room for more than two keeps one free for an invitation.
+  const reservedIds = new Set([...battle.participantIds, ...inviteeIds]);
+  const hasFreeSlot = reservedIds.size < Math.max(2, battle.maxPlayers - 1);
   const isCreatedByUser =
     !isOpponent(context, battle.hostId) && !battle.id.startsWith(DEMO_BATTLE_ID_PREFIX);
-  if (isCreatedByUser && hasSpareSeat) {
+  if (isCreatedByUser && hasFreeSlot) {
     const candidateIds = getJoinCandidateIds(context, battle);
-    playerIds.push(...candidateIds.filter((id) => !seatHolderIds.has(id)).slice(0, 1));
+    playerIds.push(...candidateIds.filter((id) => !reservedIds.has(id)).slice(0, 1));
   }
   return playerIds
     .filter((playerId) => !getBattleRefusal('JOIN', battle, { playerId, nowMs: context.nowMs }))

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../domain/index.js';
+import { getAccountRef } from '../lib/playerRefs.js';
 import { processSequentially } from '../lib/processInBatches.js';
 import { deletePlayerData } from './deletePlayerData.js';
 import { startAccountDeletion } from './startAccountDeletion.js';
@@ -14,7 +15,7 @@ export async function deletePlayerAccount({ db, auth, playerId, nowMs }) {
     if (error.code !== 'auth/user-not-found') throw error;
   });
   // Last, because the marked account is the record of an unfinished deletion.
-  await db.doc(`accounts/${playerId}`).delete();
+  await getAccountRef(db, playerId).delete();
 }
 
 export async function finishAccountDeletions({ db, auth, nowMs }) {

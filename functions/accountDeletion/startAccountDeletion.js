@@ -1,3 +1,5 @@
+import { ACCOUNT_DELETED } from '../domain/index.js';
+import { getAccountRef, getLocationRef, getPlayerRef } from '../lib/playerRefs.js';
 import { getNicknameRef } from '../players/getNicknameRef.js';
 
 /**
@@ -8,8 +10,8 @@ import { getNicknameRef } from '../players/getNicknameRef.js';
 export function startAccountDeletion({ db, playerId, nowMs }) {
   return db.runTransaction(async (transaction) => {
     const [account, player] = await transaction.getAll(
-      db.doc(`accounts/${playerId}`),
-      db.doc(`players/${playerId}`),
+      getAccountRef(db, playerId),
+      getPlayerRef(db, playerId),
     );
     if (!account.exists) return;
     const { activeSessionId, deletionStartedAt = nowMs } = account.data();
@@ -21,11 +23,11 @@ export function startAccountDeletion({ db, playerId, nowMs }) {
     if (activeSessionId) {
       transaction.update(db.doc(`sessions/${activeSessionId}`), {
         revoked: true,
-        revokedReason: 'ACCOUNT_DELETED',
+        revokedReason: ACCOUNT_DELETED,
       });
     }
     if (player.exists) transaction.delete(getNicknameRef(db, player.get('nickname')));
     transaction.delete(player.ref);
-    transaction.delete(db.doc(`playerLocations/${playerId}`));
+    transaction.delete(getLocationRef(db, playerId));
   });
 }

@@ -1,4 +1,4 @@
-import { DomainError, getBattleRefusal, Reason } from '../domain/index.js';
+import { DomainError, getBattleRefusal, isBattleVisible, Reason } from '../domain/index.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { readBlockedIds } from '../safety/blockDocuments.js';
 
@@ -29,9 +29,10 @@ export async function readBattle({ db, transaction }, battleId) {
 }
 
 /** Throws the error of a missing battle, so that the caller does not learn of a block. */
-export async function assertHostNotBlocked(context, { id, hostId }) {
-  const blockedIds = await readBlockedIds(context, context.playerId);
-  if (blockedIds.includes(hostId)) throw createNotFoundError(id);
+export async function assertBattleVisible(context, battle) {
+  const { playerId } = context;
+  const blockedIds = await readBlockedIds(context, playerId);
+  if (!isBattleVisible(battle, { playerId, blockedIds })) throw createNotFoundError(battle.id);
 }
 
 export function updateBattle({ db, transaction }, { id }, changes) {

@@ -12,7 +12,7 @@ import { recordRateLimitedCall } from '../lib/enforceRateLimit.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { readActiveVenue } from '../venues/venueDocuments.js';
 import {
-  assertHostNotBlocked,
+  assertBattleVisible,
   getBattleRef,
   getOpenBattlesQuery,
   readBattle,
@@ -47,7 +47,7 @@ async function joinRematch(context, { rematchBattleId }) {
   const rematch = await readBattle(context, rematchBattleId);
   const refusal = getBattleRefusal('JOIN', rematch, context);
   if (!refusal) {
-    await assertHostNotBlocked(context, rematch);
+    await assertBattleVisible(context, rematch);
     return addParticipant(context, rematch);
   }
   return refusal === Reason.ALREADY_JOINED && isActive(rematch, context.nowMs) ? rematch : null;

@@ -2,20 +2,22 @@ import {
   DomainError,
   getDistanceMeters,
   getJoiningClosesAt,
+  isBattleVisible,
   MAX_INVITEE_DISTANCE_METERS,
   POSITION_MAX_AGE_MS,
   Reason,
 } from '../domain/index.js';
 import { recordRateLimitedCall } from '../lib/enforceRateLimit.js';
+import { getLocationRef } from '../lib/playerRefs.js';
 import { readBlockedIds } from '../safety/blockDocuments.js';
 import { assertActionAllowed, getInvitationRef, runBattleTransaction } from './battleDocuments.js';
 
 /** One refusal for every cause, so that it does not reveal a block or a hidden player. */
 async function assertInviteeNearby(context, battle, inviteeId) {
-  const { db, transaction, playerId, nowMs } = context;
+  const { db, transaction, nowMs } = context;
   const blockedIds = await readBlockedIds(context, inviteeId);
-  const isBlocked = blockedIds.includes(playerId) || blockedIds.includes(battle.hostId);
-  const location = (await transaction.get(db.doc(`playerLocations/${inviteeId}`))).data();
+  const isBlocked = !isBattleVisible(battle, { playerId: inviteeId, blockedIds });
+  const location = (await transaction.get(getLocationRef(db, inviteeId))).data();
   const isNearby =
     location?.locationUpdatedAt >= nowMs - POSITION_MAX_AGE_MS &&
     getDistanceMeters(

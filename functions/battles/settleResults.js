@@ -7,7 +7,6 @@ import {
   isAutoConfirmDue,
   Reason,
 } from '../domain/index.js';
-import { processSequentially } from '../lib/processInBatches.js';
 import { scoreBattle } from '../stats/index.js';
 import { runBattleTransaction, updateBattle } from './battleDocuments.js';
 
@@ -45,7 +44,7 @@ async function writeConfirmation(context, battle, changes) {
   updateBattle(context, battle, { ...changes, outcomes });
 }
 
-const autoConfirmBattle = (context, battle) =>
+export const autoConfirmBattle = (context, battle) =>
   writeConfirmation(context, battle, getAutoConfirmChanges(battle, context.nowMs));
 
 /** Succeeds for a match that is already confirmed, by the caller or automatically. */
@@ -69,20 +68,4 @@ export function disputeMatchResult(caller, { battleId, matchResultId }) {
     assertUnsettled(context, battle, match);
     updateBattle(context, battle, getDisputeChanges(battle, matchResultId, caller.nowMs));
   });
-}
-
-export async function autoConfirmResults({ db, nowMs }) {
-  const query = db
-    .collection('battles')
-    .where('state', '==', 'AWAITING_CONFIRM')
-    .where('deadlineAt', '<=', nowMs)
-    .orderBy('deadlineAt');
-
-  // Sequential, because streaks and the pair cap depend on the order of submission.
-  await processSequentially(query, ({ id }) =>
-    runBattleTransaction({ db, nowMs }, id, async (context, battle) => {
-      // A player may have settled the battle since the query ran.
-      if (isAutoConfirmDue(battle, nowMs)) await autoConfirmBattle(context, battle);
-    }),
-  );
 }

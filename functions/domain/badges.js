@@ -2,6 +2,8 @@ import { object } from 'yup';
 import { createEnumSchema } from './fieldSchemas.js';
 import { GENERATIONS } from './generations.js';
 
+export const REVIEW_BADGE_VENUE_COUNT = 5;
+
 const BADGE_RULES = {
   FIRST_BATTLE: { target: 1, getCount: ({ statsList }) => statsList.length },
   TEN_WINS: {
@@ -13,7 +15,10 @@ const BADGE_RULES = {
     getCount: ({ statsList }) => Math.max(0, ...statsList.map(({ bestStreak }) => bestStreak)),
   },
   ALL_GENERATIONS: { target: GENERATIONS.length, getCount: ({ statsList }) => statsList.length },
-  FIVE_VENUES_REVIEWED: { target: 5, getCount: ({ reviewedVenueCount = 0 }) => reviewedVenueCount },
+  FIVE_VENUES_REVIEWED: {
+    target: REVIEW_BADGE_VENUE_COUNT,
+    getCount: ({ reviewedVenueCount = 0 }) => reviewedVenueCount,
+  },
 };
 
 /** In display order. */

@@ -29,11 +29,11 @@ function summarizeOutcome(playerId, { statsBefore, statsAfter, matchRecords }) {
 /**
  * Scores the matches of `battle` in order and returns `{ matchRecords, statsByPlayerId, outcomes }`.
  * `statsBeforeByPlayerId` omits deleted players, who get no stats and no outcome.
- * `scoredPairDayKeys` has one entry for each match that earlier battles scored.
+ * `pairDayCounts` maps each `getPairDayKey` to the matches that earlier battles scored.
  */
-export function calculateBattleScore(battle, { statsBeforeByPlayerId, scoredPairDayKeys }) {
+export function calculateBattleScore(battle, { statsBeforeByPlayerId, pairDayCounts }) {
   const statsByPlayerId = { ...statsBeforeByPlayerId };
-  const countedKeys = [...scoredPairDayKeys];
+  const matchCounts = { ...pairDayCounts };
 
   function scorePlayer(playerId, isWin) {
     const stats = statsByPlayerId[playerId];
@@ -46,9 +46,8 @@ export function calculateBattleScore(battle, { statsBeforeByPlayerId, scoredPair
   for (const [matchIndex, { winnerId, loserId }] of battle.matchResults.entries()) {
     if (!statsByPlayerId[winnerId] && !statsByPlayerId[loserId]) continue;
     const pairDayKey = getPairDayKey({ winnerId, loserId }, battle.resultsSubmittedAt);
-    const pairMatchCount = countedKeys.filter((key) => key === pairDayKey).length;
-    const isScored = pairMatchCount < MAX_PAIR_MATCHES_PER_DAY;
-    countedKeys.push(pairDayKey);
+    const isScored = matchCounts[pairDayKey] < MAX_PAIR_MATCHES_PER_DAY;
+    matchCounts[pairDayKey] += 1;
     matchRecords.push({
       matchIndex,
       generation: battle.generation,
@@ -59,7 +58,6 @@ export function calculateBattleScore(battle, { statsBeforeByPlayerId, scoredPair
       loserPointChange: isScored ? scorePlayer(loserId, false) : 0,
       isScored,
       playedAt: battle.resultsSubmittedAt,
-      pairDayKey,
     });
   }
 

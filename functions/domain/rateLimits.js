@@ -7,6 +7,10 @@ export const RATE_LIMITS = Object.freeze({
     { maxCalls: 20, windowMs: MINUTE_MS },
     { maxCalls: 300, windowMs: HOUR_MS },
   ],
+  listVenueBattles: [
+    { maxCalls: 40, windowMs: MINUTE_MS },
+    { maxCalls: 300, windowMs: HOUR_MS },
+  ],
   uploadMedia: [{ maxCalls: 200, windowMs: DAY_MS }],
   createVenue: [{ maxCalls: 10, windowMs: DAY_MS }],
   createBattle: [{ maxCalls: 30, windowMs: DAY_MS }],

@@ -1,7 +1,8 @@
 import { DomainError, Reason } from '../domain/index.js';
-import { isDeletionStarted } from './runCallerTransaction.js';
+import { assertProfileExists, assertSessionActive, isDeletionStarted } from './callerAssertions.js';
+import { getAccountRef, getPlayerRef } from './playerRefs.js';
 
-// Each function checks the caller's ID token and returns fields for the operation's context.
+// Each function checks the caller's ID token, and throws a DomainError to refuse the call.
 
 /** A custom token is refused, so a revoked device cannot reclaim the session without Google. */
 export function requireGoogleSignIn(_db, token) {
@@ -12,33 +13,26 @@ export function requireGoogleSignIn(_db, token) {
       `sign_in_provider is ${provider}, expected google.com.`,
     );
   }
-  return {};
 }
 
-/** `player` is undefined until the profile exists. */
+/** Reads nothing, for an operation that checks the session and the profile in its transaction. */
+export function requireSessionClaim(_db, { sessionId }) {
+  if (!sessionId) throw new DomainError(Reason.SESSION_REVOKED, 'The token has no sessionId.');
+}
+
 export async function requireSession(db, { uid, sessionId }) {
-  const snapshots = await db.getAll(db.doc(`accounts/${uid}`), db.doc(`players/${uid}`));
-  const [account, player] = snapshots.map((snapshot) => snapshot.data());
-  if (!sessionId || account?.activeSessionId !== sessionId) {
-    throw new DomainError(
-      Reason.SESSION_REVOKED,
-      "The token's sessionId is not the active session.",
-    );
-  }
-  return { sessionId, account, player };
+  assertSessionActive((await getAccountRef(db, uid).get()).data(), sessionId);
 }
 
-export async function requireProfile(db, token) {
-  const caller = await requireSession(db, token);
-  if (!caller.player) {
-    throw new DomainError(Reason.PROFILE_REQUIRED, "The caller's profile does not exist.");
-  }
-  return caller;
+export async function requireProfile(db, { uid, sessionId }) {
+  const [account, player] = await db.getAll(getAccountRef(db, uid), getPlayerRef(db, uid));
+  assertSessionActive(account.data(), sessionId);
+  assertProfileExists(player.data());
 }
 
 /** A deletion revokes the session, so its retry is accepted with any session of the account. */
-export async function requireSessionOrDeletion(db, token) {
-  const account = await db.doc(`accounts/${token.uid}`).get();
-  const isRetry = token.sessionId && (!account.exists || isDeletionStarted(account.data()));
-  return isRetry ? {} : requireSession(db, token);
+export async function requireSessionOrDeletion(db, { uid, sessionId }) {
+  const account = (await getAccountRef(db, uid).get()).data();
+  const isRetry = sessionId && (!account || isDeletionStarted(account));
+  if (!isRetry) assertSessionActive(account, sessionId);
 }

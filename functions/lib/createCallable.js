@@ -8,9 +8,8 @@ import { parseInput } from './parseInput.js';
 import { toHttpsError } from './toHttpsError.js';
 
 /**
- * Turns `operation(context, input)` into a callable. `context` is `{ db, auth, playerId, nowMs }`
- * plus what `authorize` has read: by default `{ sessionId, account, player }`. `options` are
- * those of `onCall`.
+ * Turns `operation(context, input)` into a callable. `context` is
+ * `{ db, auth, playerId, sessionId, nowMs }`, and `options` are those of `onCall`.
  */
 export function createCallable(operation, schema, authorize = requireProfile, options = {}) {
   return onCall({ ...DEFAULT_FUNCTION_OPTIONS, ...options }, async (request) => {
@@ -19,10 +18,14 @@ export function createCallable(operation, schema, authorize = requireProfile, op
         throw new DomainError(Reason.UNAUTHENTICATED, 'The request has no ID token.');
       }
       const db = getFirestore();
-      const caller = await authorize(db, request.auth.token);
+      const { uid: playerId, token } = request.auth;
+      await authorize(db, token);
       const input = parseInput(schema, request.data);
-      const context = { db, auth: getAuth(), playerId: request.auth.uid, nowMs: Date.now() };
-      return await operation({ ...context, ...caller }, input);
+      const { sessionId } = token;
+      return await operation(
+        { db, auth: getAuth(), playerId, sessionId, nowMs: Date.now() },
+        input,
+      );
     } catch (error) {
       throw error instanceof DomainError ? toHttpsError(error) : error;
     }

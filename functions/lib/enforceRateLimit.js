@@ -1,15 +1,22 @@
 import { addCallTime } from '../domain/index.js';
 import { runCallerTransaction } from './runCallerTransaction.js';
 
+export const getRateLimitRef = (db, playerId, action) => db.doc(`rateLimits/${playerId}_${action}`);
+
 /**
- * Records one call of `action`, a key of RATE_LIMITS, or throws RATE_LIMITED. It reads and then
- * writes, and the call counts only if `transaction` commits.
+ * Records one call of `action`, a key of RATE_LIMITS, in the snapshot `rateLimit`, or throws
+ * RATE_LIMITED. The call counts only if `transaction` commits.
  */
-export async function recordRateLimitedCall({ db, transaction, playerId, nowMs }, action) {
-  const rateLimitRef = db.doc(`rateLimits/${playerId}_${action}`);
-  const snapshot = await transaction.get(rateLimitRef);
-  const callTimes = addCallTime(action, snapshot.get('callTimes') ?? [], nowMs);
-  transaction.set(rateLimitRef, { playerId, callTimes });
+export function writeRateLimitedCall({ transaction, playerId, nowMs }, action, rateLimit) {
+  const callTimes = addCallTime(action, rateLimit.get('callTimes') ?? [], nowMs);
+  transaction.set(rateLimit.ref, { playerId, callTimes });
+}
+
+/** Reads the rate limit of `action`, then calls `writeRateLimitedCall`. */
+export async function recordRateLimitedCall(context, action) {
+  const { db, transaction, playerId } = context;
+  const rateLimit = await transaction.get(getRateLimitRef(db, playerId, action));
+  writeRateLimitedCall(context, action, rateLimit);
 }
 
 /** Runs `recordRateLimitedCall` in a transaction of its own. */

@@ -1,13 +1,5 @@
-import { DomainError, Reason } from '../domain/index.js';
-
-export const isDeletionStarted = (account) => account?.deletionStartedAt !== undefined;
-
-async function assertAccountExists({ db, transaction, playerId }) {
-  const account = await transaction.get(db.doc(`accounts/${playerId}`));
-  if (!account.exists || isDeletionStarted(account.data())) {
-    throw new DomainError(Reason.SESSION_REVOKED, "The caller's account is deleted.");
-  }
-}
+import { assertAccountExists } from './callerAssertions.js';
+import { getAccountRef } from './playerRefs.js';
 
 /**
  * Calls `operation(context)` in a transaction; `context` is `caller` plus `transaction`. For a
@@ -15,9 +7,9 @@ async function assertAccountExists({ db, transaction, playerId }) {
  * authorised before an account deletion cannot create documents after it.
  */
 export function runCallerTransaction(caller, operation) {
-  return caller.db.runTransaction(async (transaction) => {
-    const context = { ...caller, transaction };
-    if (caller.sessionId) await assertAccountExists(context);
-    return operation(context);
+  const { db, playerId, sessionId } = caller;
+  return db.runTransaction(async (transaction) => {
+    if (sessionId) assertAccountExists((await transaction.get(getAccountRef(db, playerId))).data());
+    return operation({ ...caller, transaction });
   });
 }

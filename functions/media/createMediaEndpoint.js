@@ -32,8 +32,8 @@ async function authorizeRequest(db, request) {
       if (!REJECTED_TOKEN_CODES.includes(error.code)) throw error;
       throw new DomainError(Reason.UNAUTHENTICATED, `The ID token was rejected: ${error.code}.`);
     });
-  const { sessionId } = await requireSession(db, token);
-  return { db, playerId: token.uid, sessionId, nowMs: Date.now() };
+  await requireSession(db, token);
+  return { db, playerId: token.uid, sessionId: token.sessionId, nowMs: Date.now() };
 }
 
 async function sendFile(db, response, { key, size }) {

@@ -1,15 +1,17 @@
-import { MIN_NOT_EXIST_COUNT_TO_HIDE } from '../domain/index.js';
+import { MIN_NOT_EXIST_COUNT_TO_HIDE, shouldHideVenue } from '../domain/index.js';
 import { processConcurrently } from '../lib/processInBatches.js';
 import { applyHidingRule } from '../venues/applyHidingRule.js';
 
 /** Hides the venues whose tallies changed other than by a review. */
 export async function hideVenues({ db, nowMs }) {
-  const checkVenue = ({ ref }) =>
-    db.runTransaction(async (transaction) => {
+  async function checkVenue(venue) {
+    if (!shouldHideVenue(venue.get('reviewCounts'))) return;
+    await db.runTransaction(async (transaction) => {
       // Read again, because a review may have changed the tallies since the query ran.
-      const { reviewCounts } = (await transaction.get(ref)).data();
-      await applyHidingRule({ db, transaction, nowMs }, { venueId: ref.id, reviewCounts });
+      const { reviewCounts } = (await transaction.get(venue.ref)).data();
+      await applyHidingRule({ db, transaction, nowMs }, { venueId: venue.id, reviewCounts });
     });
+  }
 
   const candidates = db
     .collection('venues')

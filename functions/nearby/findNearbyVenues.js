@@ -12,7 +12,8 @@ export async function findNearbyVenues({ db, playerId, nowMs, blockedIds = [] },
     .collection('venues')
     .where('status', '==', 'ACTIVE')
     .orderBy('lat')
-    .orderBy('lng');
+    .orderBy('lng')
+    .select('name', 'lat', 'lng', 'reviewCounts');
   const [{ results, isTruncated }, battles] = await Promise.all([
     findNearest({ query, latField: 'lat', lngField: 'lng' }, center),
     findOpenBattles({ db, nowMs }, center),
@@ -33,7 +34,16 @@ async function findOpenBattles({ db, nowMs }, center) {
     .where('deadlineAt', '>', nowMs)
     .orderBy('deadlineAt')
     .orderBy('venueLat')
-    .orderBy('venueLng');
+    .orderBy('venueLng')
+    .select(
+      'venueId',
+      'type',
+      'generation',
+      'startAt',
+      'deadlineAt',
+      'participantIds',
+      'maxPlayers',
+    );
   const battles = await readInBoxes(
     { query, latField: 'venueLat', lngField: 'venueLng' },
     [getBoundingBox(center, NEARBY_RADIUS_METERS)],

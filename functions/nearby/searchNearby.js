@@ -1,18 +1,17 @@
-import { enforceRateLimit } from '../lib/enforceRateLimit.js';
 import { readBlockedIds } from '../safety/blockDocuments.js';
 import { findNearbyPlayers } from './findNearbyPlayers.js';
 import { findNearbyVenues } from './findNearbyVenues.js';
-import { storePlayerLocation } from './storePlayerLocation.js';
+import { recordSearch } from './recordSearch.js';
 
 export async function searchNearby(context, position) {
+  // Before the queries, so that a rate-limited call causes none.
   const [blockedIds] = await Promise.all([
     readBlockedIds(context, context.playerId),
-    enforceRateLimit(context, 'searchNearby'),
+    recordSearch(context, position),
   ]);
   const [playerResult, venueResult] = await Promise.all([
     findNearbyPlayers({ ...context, blockedIds }, position),
     findNearbyVenues({ ...context, blockedIds }, position),
-    storePlayerLocation(context, position),
   ]);
   return {
     players: playerResult.players,

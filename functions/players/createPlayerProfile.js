@@ -1,4 +1,5 @@
 import { DomainError, Reason } from '../domain/index.js';
+import { getPlayerRef } from '../lib/playerRefs.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { writeReference } from '../media/mediaDocuments.js';
 import { assertMediaAvailable } from '../media/mediaReferences.js';
@@ -8,7 +9,7 @@ import { assertNicknameAvailable } from './profileDocuments.js';
 /** A retry with the same nickname returns the stored player and changes nothing. */
 export async function createPlayerProfile(caller, { nickname, county, avatarKey = null }) {
   const { db, playerId, nowMs } = caller;
-  const playerRef = db.doc(`players/${playerId}`);
+  const playerRef = getPlayerRef(db, playerId);
   const nicknameRef = getNicknameRef(db, nickname);
 
   return runCallerTransaction(caller, async ({ transaction }) => {
@@ -36,7 +37,6 @@ export async function createPlayerProfile(caller, { nickname, county, avatarKey 
       generations: [],
       topCount: 0,
       topCounts: {},
-      reviewedVenueCount: 0,
       createdAt: nowMs,
     };
     transaction.create(playerRef, player);

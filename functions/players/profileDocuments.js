@@ -1,13 +1,13 @@
 import { DomainError, Reason } from '../domain/index.js';
+import { assertProfileExists } from '../lib/callerAssertions.js';
+import { getLocationRef, getPlayerRef } from '../lib/playerRefs.js';
 import { readPlayerProgress } from '../stats/readPlayerProgress.js';
 import { getLeaderboardFields, getStatsRef } from '../stats/statsDocuments.js';
 
 /** Returns the result of `readPlayerProgress` for the caller, or throws PROFILE_REQUIRED. */
 export async function readCallerProgress(context) {
   const progress = await readPlayerProgress(context, context.playerId);
-  if (!progress) {
-    throw new DomainError(Reason.PROFILE_REQUIRED, "The caller's profile does not exist.");
-  }
+  assertProfileExists(progress?.player);
   return progress;
 }
 
@@ -22,13 +22,13 @@ export function assertNicknameAvailable(reservation) {
 export function writeProfileChanges({ db, transaction }, progress, changes) {
   const { playerId, hasLocation, statsList } = progress;
   const player = { ...progress.player, ...changes };
-  transaction.update(db.doc(`players/${playerId}`), changes);
+  transaction.update(getPlayerRef(db, playerId), changes);
   for (const { generation } of statsList) {
     transaction.update(getStatsRef(db, playerId, generation), getLeaderboardFields(player));
   }
   if (hasLocation) {
     const { nickname, avatarKey } = player;
-    transaction.update(db.doc(`playerLocations/${playerId}`), { nickname, avatarKey });
+    transaction.update(getLocationRef(db, playerId), { nickname, avatarKey });
   }
   return { id: playerId, ...player };
 }

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getMatchCounts, rankGenerations } from '../domain/index.js';
+import { getLocationRef, getPlayerRef } from '../lib/playerRefs.js';
 
 /**
  * Writes the player's `generations` and top counts if they changed, and the copy that the radar
@@ -12,6 +13,6 @@ export function writePlayerSummary({ db, transaction }, progress, topCounts = {}
   const summary = { generations, topCount, topCounts };
 
   if (isDeepStrictEqual({ ...player, ...summary }, player)) return;
-  transaction.update(db.doc(`players/${playerId}`), summary);
-  if (hasLocation) transaction.update(db.doc(`playerLocations/${playerId}`), { generations });
+  transaction.update(getPlayerRef(db, playerId), summary);
+  if (hasLocation) transaction.update(getLocationRef(db, playerId), { generations });
 }

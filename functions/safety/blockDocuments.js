@@ -1,20 +1,21 @@
 // A block is stored twice: in the blocker's accounts.blockedPlayerIds, which the blocker reads, and
 // in incomingBlocks/{blockedId}.blockerIds, which only the server reads.
 import { FieldValue } from 'firebase-admin/firestore';
+import { getAccountRef } from '../lib/playerRefs.js';
 
 export const getIncomingBlocksRef = (db, playerId) => db.doc(`incomingBlocks/${playerId}`);
 
 /** Returns the players whom `playerId` blocks or is blocked by. `transaction` is optional. */
 export async function readBlockedIds({ db, transaction }, playerId) {
   const [account, incomingBlocks] = await (transaction ?? db).getAll(
-    db.doc(`accounts/${playerId}`),
+    getAccountRef(db, playerId),
     getIncomingBlocksRef(db, playerId),
   );
   return [...(account.get('blockedPlayerIds') ?? []), ...(incomingBlocks.get('blockerIds') ?? [])];
 }
 
 export function writeBlock({ db, transaction }, { blockerId, blockedId }) {
-  transaction.update(db.doc(`accounts/${blockerId}`), {
+  transaction.update(getAccountRef(db, blockerId), {
     blockedPlayerIds: FieldValue.arrayUnion(blockedId),
   });
   transaction.set(
@@ -27,7 +28,7 @@ export function writeBlock({ db, transaction }, { blockerId, blockedId }) {
 /** Reads, then writes. Creates no document, since either account may be deleted. */
 export async function deleteBlock({ db, transaction }, { blockerId, blockedId }) {
   const [account, incomingBlocks] = await transaction.getAll(
-    db.doc(`accounts/${blockerId}`),
+    getAccountRef(db, blockerId),
     getIncomingBlocksRef(db, blockedId),
   );
   if (account.exists) {

@@ -3,14 +3,12 @@ import { getBadgeRef } from './statsDocuments.js';
 
 /**
  * Creates the badges that the player has earned and does not hold, and returns their codes.
- * `progress` is the result of `readPlayerProgress` with this transaction's changes applied.
+ * `progress` is the result of `readPlayerProgress` with this transaction's changes applied, and
+ * optionally `reviewedVenueCount`.
  */
 export function awardBadges({ db, transaction, nowMs }, progress) {
-  const { playerId, player, statsList, badgeCodes } = progress;
-  const newBadgeCodes = getEarnedBadgeCodes({
-    statsList,
-    reviewedVenueCount: player.reviewedVenueCount,
-  }).filter((code) => !badgeCodes.includes(code));
+  const { playerId, badgeCodes } = progress;
+  const newBadgeCodes = getEarnedBadgeCodes(progress).filter((code) => !badgeCodes.includes(code));
   for (const code of newBadgeCodes) {
     const badge = { playerId, code, earnedAt: nowMs, celebratedAt: null };
     transaction.create(getBadgeRef(db, playerId, code), badge);

@@ -1,4 +1,5 @@
 import { BADGE_CODES, GENERATIONS } from '../domain/index.js';
+import { getLocationRef, getPlayerRef } from '../lib/playerRefs.js';
 import { getBadgeRef, getStatsRef } from './statsDocuments.js';
 
 /**
@@ -7,8 +8,8 @@ import { getBadgeRef, getStatsRef } from './statsDocuments.js';
  */
 export async function readPlayerProgress({ db, transaction }, playerId) {
   const [player, location, ...snapshots] = await transaction.getAll(
-    db.doc(`players/${playerId}`),
-    db.doc(`playerLocations/${playerId}`),
+    getPlayerRef(db, playerId),
+    getLocationRef(db, playerId),
     ...GENERATIONS.map((generation) => getStatsRef(db, playerId, generation)),
     ...BADGE_CODES.map((code) => getBadgeRef(db, playerId, code)),
   );

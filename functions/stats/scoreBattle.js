@@ -1,7 +1,7 @@
 import { calculateBattleScore, INITIAL_STATS } from '../domain/index.js';
 import { writePlayerSummary } from '../players/writePlayerSummary.js';
 import { awardBadges } from './awardBadges.js';
-import { countScoredMatch, readScoredPairDayKeys } from './pairDays.js';
+import { incrementPairDayCount, readPairDayCounts } from './pairDays.js';
 import { readPlayerProgress } from './readPlayerProgress.js';
 import { getLeaderboardFields, getMatchRecordRef, getStatsRef } from './statsDocuments.js';
 
@@ -40,10 +40,10 @@ function writePlayerScore(context, progress, { generation, stats }) {
 export async function scoreBattle(context, battle) {
   const { db, transaction } = context;
   const { generation } = battle;
-  const [isAlreadyScored, progressList, scoredPairDayKeys] = await Promise.all([
+  const [isAlreadyScored, progressList, pairDayCounts] = await Promise.all([
     hasMatchRecords(context, battle),
     readExistingPlayers(context, battle),
-    readScoredPairDayKeys(context, battle),
+    readPairDayCounts(context, battle),
   ]);
   if (isAlreadyScored) return null;
 
@@ -55,12 +55,12 @@ export async function scoreBattle(context, battle) {
   );
   const { matchRecords, statsByPlayerId, outcomes } = calculateBattleScore(battle, {
     statsBeforeByPlayerId,
-    scoredPairDayKeys,
+    pairDayCounts,
   });
 
   for (const record of matchRecords) {
     transaction.create(getMatchRecordRef(db, battle.id, record.matchIndex), record);
-    if (record.isScored) countScoredMatch(context, record.pairDayKey);
+    if (record.isScored) incrementPairDayCount(context, record);
   }
   for (const progress of progressList) {
     const outcome = outcomes[progress.playerId];

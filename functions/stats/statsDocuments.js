@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { getStatsId } from '../domain/index.js';
+import { createHashedId } from '../lib/createHashedId.js';
 
 export function getStatsRef(db, playerId, generation) {
   return db.doc(`genStats/${getStatsId(playerId, generation)}`);
@@ -14,8 +14,7 @@ export function getBadgeRef(db, playerId, code) {
  * so that a player's history does not lead to their venues or to an open rematch.
  */
 export function getMatchRecordRef(db, battleId, matchIndex) {
-  const battleHash = createHash('sha256').update(battleId).digest('hex');
-  return db.doc(`matchRecords/${battleHash}_${matchIndex}`);
+  return db.doc(`matchRecords/${createHashedId(battleId)}_${matchIndex}`);
 }
 
 /** The profile fields that a genStats document copies, so that a leaderboard is one query. */

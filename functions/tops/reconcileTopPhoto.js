@@ -11,16 +11,17 @@ export async function reconcileTopPhoto({ db }, { topId, key }) {
     const context = { db, transaction };
     const [top, media] = await transaction.getAll(topRef, getMediaRef(db, key));
     const referencedBy = media.get('referencedBy');
-    const isHeldByTop = referencedBy === topRef.path;
-    const isUnclaimed = referencedBy === null;
+    const isReferencedByTop = referencedBy === topRef.path;
+    const isUnreferenced = referencedBy === null;
 
     if (top.get('photoKey') !== key) {
-      const isOrphaned = isHeldByTop || (isUnclaimed && !(await isMediaReferenced(context, media)));
+      const isOrphaned =
+        isReferencedByTop || (isUnreferenced && !(await isMediaReferenced(context, media)));
       if (isOrphaned) writeTombstone(context, key);
-    } else if (isUnclaimed) {
+    } else if (isUnreferenced) {
       writeReference(context, key, topRef.path);
-    } else if (!isHeldByTop) {
-      // Two tops took the key before either trigger ran, and the other one holds it.
+    } else if (!isReferencedByTop) {
+      // Two tops stored the key before either trigger ran, and the other one is its reference.
       transaction.update(topRef, { photoKey: null });
     }
   });

@@ -1,3 +1,4 @@
+import { Filter } from 'firebase-admin/firestore';
 import {
   DomainError,
   MAX_VENUE_PHOTOS,
@@ -8,8 +9,28 @@ import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { assertMediaAvailable } from '../media/mediaReferences.js';
 import { readActiveVenue, writePendingPhoto } from './venueDocuments.js';
 
+/** Omits other players' rejected photos, of which a venue can have any number. */
+async function readCountedPhotos({ db, transaction, playerId }, venueId) {
+  const { docs } = await transaction.get(
+    db
+      .collection('venuePhotos')
+      .where('venueId', '==', venueId)
+      .where(
+        Filter.or(
+          Filter.where('uploaderId', '==', playerId),
+          Filter.where('status', 'in', ['PENDING', 'APPROVED']),
+        ),
+      ),
+  );
+  const photos = docs.map((photo) => photo.data());
+  return {
+    ownPhotos: photos.filter(({ uploaderId }) => uploaderId === playerId),
+    unrejectedPhotos: photos.filter(({ status }) => status !== 'REJECTED'),
+  };
+}
+
 function assertBelowLimit(photos, maxCount, scope) {
-  if (photos.size >= maxCount) {
+  if (photos.length >= maxCount) {
     throw new DomainError(
       Reason.VENUE_PHOTO_LIMIT_REACHED,
       `The limit of ${maxCount} photos for scope=${scope} is reached.`,
@@ -21,17 +42,11 @@ function assertBelowLimit(photos, maxCount, scope) {
 /** Submits an uploaded photo for moderation. A retry changes nothing. */
 export async function addVenuePhoto(caller, { venueId, photoKey }) {
   await runCallerTransaction(caller, async (context) => {
-    const { db, transaction, playerId } = context;
-    // Two queries, because a venue can have any number of rejected photos.
-    const venuePhotos = db.collection('venuePhotos').where('venueId', '==', venueId);
-    const ownPhotos = await transaction.get(venuePhotos.where('uploaderId', '==', playerId));
-    if (ownPhotos.docs.some(({ id }) => id === photoKey)) return;
+    const { ownPhotos, unrejectedPhotos } = await readCountedPhotos(context, venueId);
+    if (ownPhotos.some(({ key }) => key === photoKey)) return;
 
     await readActiveVenue(context, venueId);
     await assertMediaAvailable(context, photoKey);
-    const unrejectedPhotos = await transaction.get(
-      venuePhotos.where('status', 'in', ['PENDING', 'APPROVED']),
-    );
     assertBelowLimit(ownPhotos, MAX_VENUE_PHOTOS_PER_PLAYER, 'PLAYER');
     assertBelowLimit(unrejectedPhotos, MAX_VENUE_PHOTOS, 'VENUE');
     writePendingPhoto(context, { venueId, key: photoKey });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { HOUR_MS, MINUTE_MS, Reason } from '../../functions/domain/index.js';
+import { HOUR_MS, MINUTE_MS, RATE_LIMITS, Reason } from '../../functions/domain/index.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { db, readDocument, writeDocuments } from '../support/db.js';
 import { buildBattleInput } from '../support/testBattles.js';
@@ -72,6 +72,7 @@ test('a battle is listed with its participants from creation until it is cancell
   for (const name of ['declineInvitation', 'joinBattle', 'leaveBattle']) {
     await guest.call(name, { battleId });
   }
+  const { generations } = await readDocument(db, `players/${host.id}`);
   assert.deepEqual((await listBattles()).battles, [
     {
       id: battleId,
@@ -81,7 +82,7 @@ test('a battle is listed with its participants from creation until it is cancell
       deadlineAt,
       maxPlayers: 4,
       hostId: host.id,
-      participants: [{ id: host.id, nickname: host.nickname, avatarKey: null }],
+      participants: [{ id: host.id, nickname: host.nickname, avatarKey: null, generations }],
     },
   ]);
   await host.call('cancelBattle', { battleId });
@@ -110,3 +111,12 @@ for (const matchResults of [null, 'text', [null], [{ winnerId: 1 }], [{ construc
 
 test('refuses an unknown battle', () =>
   assertRefusal(players[0].call('joinBattle', { battleId: 'unknown' }), Reason.BATTLE_NOT_FOUND));
+
+test('listVenueBattles is rate limited', async () => {
+  const player = await createTestPlayer();
+  const callTimes = Array(RATE_LIMITS.listVenueBattles[0].maxCalls - 1).fill(Date.now());
+  await db.doc(`rateLimits/${player.id}_listVenueBattles`).set({ callTimes });
+  const listBattles = () => player.call('listVenueBattles', { venueId: 'unknown' });
+  assert.deepEqual(await listBattles(), { battles: [] });
+  await assertRefusal(listBattles(), Reason.RATE_LIMITED);
+});

@@ -8,7 +8,7 @@ import { createBattleFixture, getCallResults } from '../support/testBattles.js';
 const FIRST_MATCH = { matchResultId: '0' };
 
 describe('concurrent battle actions', { concurrency: true }, () => {
-  test('eight joins for two seats admit exactly two', async () => {
+  test('eight joins for two slots admit exactly two', async () => {
     const { openBattle, call, readBattle, playerIds } = await createBattleFixture(9);
     await openBattle([], { maxPlayers: 3 });
     const guestIds = playerIds.slice(1);
@@ -24,7 +24,7 @@ describe('concurrent battle actions', { concurrency: true }, () => {
     );
   });
 
-  test('join against start: the player is either seated or refused', async () => {
+  test('join against start: the player either joins or is refused', async () => {
     const { openBattle, call, readBattle, hostId, guestId, otherId } = await createBattleFixture();
     await openBattle([guestId]);
     const results = await getCallResults([

@@ -82,10 +82,25 @@ for (const isCallerBlocker of [true, false]) {
       assert.deepEqual(await readRefusal(third, hostedId, second), expectedRefusal);
     });
 
+    test('joining a room in which the other player is a guest fails like a missing battle', async () => {
+      const { first, second, third, openBattle } = await createBlockFixture();
+      const battleId = await openBattle(third, [second]);
+      await blockPair(first, second);
+      await assertRefusal(first.call('joinBattle', { battleId }), Reason.BATTLE_NOT_FOUND);
+    });
+
+    test('a host cannot invite the other player to a room in which the caller is a guest', async () => {
+      const { first, second, third, openBattle } = await createBlockFixture();
+      const battleId = await openBattle(third, [first]);
+      await blockPair(first, second);
+      await assertRefusal(invitePlayer(third, battleId, second), Reason.PLAYER_NOT_NEARBY);
+    });
+
     test("pending invitations by the caller or to their room are deleted, and others' stay", async () => {
       const { first, second, third, openBattle } = await createBlockFixture();
       await invitePlayer(first, await openBattle(third, [first]), second);
       await invitePlayer(third, await openBattle(first, [third]), second);
+      await invitePlayer(third, await openBattle(third, [first]), second);
       const unrelatedId = await openBattle(third);
       await invitePlayer(third, unrelatedId, second);
       await blockPair(first, second);
@@ -95,7 +110,7 @@ for (const isCallerBlocker of [true, false]) {
   });
 }
 
-test("a block frees the seat in the blocker's room, also against a concurrent join", async () => {
+test("a block removes the player from the blocker's room, also against a concurrent join", async () => {
   const { first, second, openBattle } = await createBlockFixture();
   const battleIds = [await openBattle(first, [second]), await openBattle(first)];
   await Promise.allSettled([

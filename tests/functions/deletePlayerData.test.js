@@ -95,7 +95,7 @@ test("a venue loses the player's review and photo, and keeps the others' reviews
   assert.deepEqual(photoKeys, []);
 });
 
-test('hosted OPEN and STARTED battles are cancelled, and a seat in an OPEN room is freed', async () => {
+test('hosted OPEN and STARTED battles are cancelled, and a slot in an OPEN room is freed', async () => {
   const { db, venue, player, opponent } = await createDeletionFixture();
   const readBattle = ({ battleId }) => readDocument(db, `battles/${battleId}`);
   const hosted = [await openBattle(venue, player), await openBattle(venue, player, [opponent])];

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
+import { seedPlayerLocation } from '../../dev/demoData/playerLocations.mjs';
 import { seedPlayer } from '../../dev/demoData/players.mjs';
 import { TEST_LOGINS } from '../../dev/demoData/testLogins.mjs';
 import {
@@ -15,8 +16,7 @@ import {
   RESULT_DELAY_MS,
 } from '../../dev/demoOpponents/planActions.mjs';
 import * as operations from '../../functions/battles/index.js';
-import { getMatchesAwaitingPlayer } from '../../functions/domain/index.js';
-import { storePlayerLocation } from '../../functions/nearby/storePlayerLocation.js';
+import { fuzzPosition, getMatchesAwaitingPlayer } from '../../functions/domain/index.js';
 import { db, readDocument } from '../support/db.js';
 import { AUTH_URL, PROJECT_ID } from '../support/emulators.js';
 import { buildBattle, buildVenue, createUniqueId } from '../support/testData.js';
@@ -30,7 +30,7 @@ const createContext = (playerId) => ({ db, playerId, nowMs: Date.now() });
 async function createPlayer() {
   const id = createUniqueId();
   await seedPlayer(createContext(id), { id, nickname: id, county: 'LIE' });
-  await storePlayerLocation(createContext(id), position);
+  await seedPlayerLocation(createContext(id), id, fuzzPosition(position));
   return { id, position };
 }
 
@@ -94,7 +94,7 @@ test("an opponent joins a user's room only after the delay", async () => {
   assert.equal((await advanceClock(1)).participantIds.length, 2);
 });
 
-test('a seat stays free in a larger room until an invited opponent accepts', async () => {
+test('a slot stays free in a larger room until an invited opponent accepts', async () => {
   const { id: hostId } = await createPlayer();
   const { battleId, advanceClock } = await createWatchedBattle({ hostId, maxPlayers: 3 });
   await advanceClock();

@@ -39,7 +39,8 @@ test('one demo venue has the warning', () => {
 test('the main test login has reviewed two venues, the first as NORMAL', async () => {
   const playerId = getDemoPlayerId('xiaoyu');
   const reviewPath = `venueReviews/${DEMO_VENUES_BY_KEY['daan-park'].id}_${playerId}`;
-  assert.equal((await readDocument(db, `players/${playerId}`)).reviewedVenueCount, 2);
+  const reviews = await db.collection('venueReviews').where('playerId', '==', playerId).get();
+  assert.equal(reviews.size, 2);
   assert.equal((await readDocument(db, reviewPath)).verdict, 'NORMAL');
 });
 

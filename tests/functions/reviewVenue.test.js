@@ -41,7 +41,7 @@ test('a hidden venue takes no review, but a retry of the hiding review succeeds'
   });
 });
 
-test('a new review replaces the old one and does not count as another venue', async () => {
+test('a new review replaces the old one', async () => {
   const [player, venue] = await Promise.all([createTestPlayer(), createTestVenue()]);
   await submitReview(player, venue, 'NORMAL');
   await submitReview(player, venue, 'CANT_FIND');
@@ -54,7 +54,22 @@ test('a new review replaces the old one and does not count as another venue', as
     (await readDocument(db, `venueReviews/${venue.id}_${player.id}`)).verdict,
     'CANT_FIND',
   );
-  assert.equal((await readDocument(db, `players/${player.id}`)).reviewedVenueCount, 1);
+});
+
+test("a review does not write the reviewer's profile, which other players can read", async () => {
+  const [player, venue] = await Promise.all([createTestPlayer(), createTestVenue()]);
+  const readUpdateTime = async () => (await db.doc(`players/${player.id}`).get()).updateTime;
+  const previousUpdateTime = await readUpdateTime();
+  await submitReview(player, venue, 'NORMAL');
+  assert.deepEqual(await readUpdateTime(), previousUpdateTime);
+});
+
+test('a changed verdict does not count as another venue for the badge', async () => {
+  const player = await createTestPlayer();
+  const venues = await Promise.all(Array.from({ length: 4 }, () => createTestVenue()));
+  for (const venue of venues) await submitReview(player, venue, 'NORMAL');
+  await submitReview(player, venues[0], 'CANT_FIND');
+  assert.equal(await readDocument(db, `badges/${player.id}_FIVE_VENUES_REVIEWED`), undefined);
 });
 
 test('tallies stay exact under concurrent reviews and a double tap', async () => {

@@ -33,7 +33,6 @@ test('a match writes its record and the stats that a leaderboard row needs', asy
     loserPointChange: 0,
     isScored: true,
     playedAt: TAIWAN_MIDNIGHT_MS,
-    pairDayKey: `2026-03-02/${[winnerId, loserId].sort().join('/')}`,
   });
   const { createdAt } = await readDocument(db, `players/${winnerId}`);
   assert.deepEqual(await readStats(winnerId), {

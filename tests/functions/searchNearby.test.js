@@ -7,7 +7,6 @@ import {
   MINUTE_MS,
   Reason,
 } from '../../functions/domain/index.js';
-import { storePlayerLocation } from '../../functions/nearby/storePlayerLocation.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { db, readDocument, writeDocuments } from '../support/db.js';
 import {
@@ -100,11 +99,11 @@ test('moving inside a grid cell keeps the fuzzed point and renews the last-seen 
   });
 });
 
-test('a search in flight does not restore the position after sign-out', async () => {
+test('a search that arrives after sign-out does not restore the position', async () => {
   const position = createRandomPosition();
-  const { id, sessionId, call } = await createPlayerAt(position);
+  const { id, call } = await createPlayerAt(position);
   await call('endSession');
-  await storePlayerLocation({ db, playerId: id, sessionId, nowMs: Date.now() }, position);
+  await assertRefusal(call('searchNearby', position), Reason.SESSION_REVOKED);
   assert.equal(await readDocument(db, `playerLocations/${id}`), undefined);
 });
 

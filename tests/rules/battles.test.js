@@ -1,4 +1,4 @@
-import { after, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -14,6 +14,7 @@ import {
 } from 'firebase/firestore';
 import { ACTIVE_BATTLE_STATES } from '../../functions/domain/index.js';
 import { createRulesEnvironment } from '../support/rulesEnvironment.js';
+import { createUniqueId } from '../support/testData.js';
 
 const { createAccount, seedDocument, cleanUp } = await createRulesEnvironment();
 const [owner, inviter, other] = await Promise.all([1, 2, 3].map(() => createAccount()));
@@ -76,3 +77,18 @@ test("allows listing participants' stats by id", () =>
       where(documentId(), 'in', [`${owner.id}_X`, `${other.id}_X`]),
     ]),
   ));
+
+describe('a player whom the owner has blocked', async () => {
+  const blocked = await createAccount();
+  await seedDocument(`incomingBlocks/${blocked.id}`, { blockerIds: [owner.id] });
+
+  async function readBattleOf(participants) {
+    const path = `battles/${createUniqueId()}`;
+    await seedDocument(path, { participantIds: participants.map(({ id }) => id) });
+    return getDoc(doc(blocked.active, path));
+  }
+
+  test("cannot read the owner's battle", () => assertFails(readBattleOf([other, owner])));
+  test('reads a battle that they share', () => assertSucceeds(readBattleOf([owner, blocked])));
+  test("reads another player's battle", () => assertSucceeds(readBattleOf([other])));
+});

@@ -1,9 +1,9 @@
 import { after, describe, test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
-import { createRulesEnvironment } from '../support/rulesEnvironment.js';
+import { createRulesEnvironment, SERVER_ONLY_COLLECTIONS } from '../support/rulesEnvironment.js';
 
-const LISTABLE_COLLECTIONS = ['players', 'tops', 'venues', 'genStats', 'matchRecords', 'badges'];
+const LISTABLE_COLLECTIONS = ['players', 'tops', 'genStats', 'matchRecords', 'badges'];
 
 const { createAccount, seedDocument, signedOut, cleanUp } = await createRulesEnvironment();
 const owner = await createAccount();
@@ -14,7 +14,7 @@ const getDocument = (client, path) => getDoc(doc(client, path));
 const listDocuments = (client, name, ...filters) =>
   getDocs(query(collection(client, name), ...filters));
 
-for (const name of [...LISTABLE_COLLECTIONS, 'battles']) {
+for (const name of [...LISTABLE_COLLECTIONS, 'venues', 'battles']) {
   describe(`${name}: get`, () => {
     const path = `${name}/${owner.id}`;
 
@@ -38,6 +38,16 @@ for (const name of LISTABLE_COLLECTIONS) {
     test('denies a revoked session', () => assertFails(listDocuments(owner.revoked, name)));
   });
 }
+
+describe('venues: list', () => {
+  const listByStatus = (client, status) =>
+    listDocuments(client, 'venues', where('status', '==', status));
+
+  test('allows active venues', () => assertSucceeds(listByStatus(owner.active, 'ACTIVE')));
+  test('denies hidden venues', () => assertFails(listByStatus(owner.active, 'HIDDEN')));
+  test('denies a query without a status', () => assertFails(listDocuments(owner.active, 'venues')));
+  test('denies a revoked session', () => assertFails(listByStatus(owner.revoked, 'ACTIVE')));
+});
 
 describe('battles: list', () => {
   const ownerFilter = where('participantIds', 'array-contains', owner.id);
@@ -87,18 +97,7 @@ describe('sessions', () => {
     assertFails(listDocuments(owner.active, 'sessions', where('playerId', '==', owner.id))));
 });
 
-for (const name of [
-  'playerLocations',
-  'nicknames',
-  'rateLimits',
-  'venueCreators',
-  'pairDays',
-  'incomingBlocks',
-  'reports',
-  'media',
-  'mediaFiles',
-  'undeclaredCollection',
-]) {
+for (const name of SERVER_ONLY_COLLECTIONS) {
   test(`${name}: denies reads, even of the player's own document`, async () => {
     await seedDocument(`${name}/${owner.id}`, { playerId: owner.id });
     await assertFails(getDocument(owner.active, `${name}/${owner.id}`));

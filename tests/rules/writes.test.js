@@ -1,13 +1,11 @@
 import { after, describe, test } from 'node:test';
 import { assertFails } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
-import { createRulesEnvironment } from '../support/rulesEnvironment.js';
+import { createRulesEnvironment, SERVER_ONLY_COLLECTIONS } from '../support/rulesEnvironment.js';
 
 const SERVER_WRITTEN_COLLECTIONS = [
   'players',
   'sessions',
-  'playerLocations',
-  'nicknames',
   'venues',
   'venuePhotos',
   'venueReviews',
@@ -16,14 +14,7 @@ const SERVER_WRITTEN_COLLECTIONS = [
   'genStats',
   'matchRecords',
   'badges',
-  'rateLimits',
-  'venueCreators',
-  'pairDays',
-  'incomingBlocks',
-  'reports',
-  'media',
-  'mediaFiles',
-  'undeclaredCollection',
+  ...SERVER_ONLY_COLLECTIONS,
 ];
 
 const { createAccount, seedDocument, cleanUp } = await createRulesEnvironment();

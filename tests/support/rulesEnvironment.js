@@ -5,6 +5,20 @@ import './emulators.js';
 import { createIsolatedProjectId } from './isolatedProjects.js';
 import { createUniqueId } from './testData.js';
 
+/** The collections that no client reads or writes, and a name that no rule matches. */
+export const SERVER_ONLY_COLLECTIONS = [
+  'playerLocations',
+  'nicknames',
+  'rateLimits',
+  'venueCreators',
+  'pairDays',
+  'incomingBlocks',
+  'reports',
+  'media',
+  'mediaFiles',
+  'undeclaredCollection',
+];
+
 // The SDK logs every expected denial.
 setLogLevel('silent');
 

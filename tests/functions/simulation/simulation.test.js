@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { VERDICTS } from '../../../functions/domain/index.js';
+import { getPairDayKey, VERDICTS } from '../../../functions/domain/index.js';
 import { getMatchRecordRef } from '../../../functions/stats/statsDocuments.js';
 import { createIsolatedDb } from '../../support/db.js';
 import { ACTION_NAMES } from './planAction.js';
@@ -101,8 +101,9 @@ test('a match record does not reveal the id of its battle', () => {
 });
 
 test('no pair has more than three scored matches in the day', () => {
-  for (const { pairDayKey } of scoredRecords) {
-    const matchCount = countMatching(scoredRecords, (record) => record.pairDayKey === pairDayKey);
+  const pairDayKeys = scoredRecords.map((record) => getPairDayKey(record, record.playedAt));
+  for (const pairDayKey of pairDayKeys) {
+    const matchCount = countMatching(pairDayKeys, (key) => key === pairDayKey);
     assert.ok(matchCount <= 3, pairDayKey);
   }
 });
@@ -134,10 +135,11 @@ test("each venue's tallies equal its reviews", () => {
   }
 });
 
-test("each player's reviewedVenueCount equals their reviews", () => {
-  for (const { id, reviewedVenueCount } of players) {
+test('a player has the review badge exactly when they have reviewed five venues', async () => {
+  const badgeIds = (await readCollection('badges')).map(({ id }) => id);
+  for (const { id } of players) {
     const reviewCount = countMatching(reviews, ({ playerId }) => playerId === id);
-    assert.equal(reviewedVenueCount, reviewCount, id);
+    assert.equal(badgeIds.includes(`${id}_FIVE_VENUES_REVIEWED`), reviewCount >= 5, id);
   }
 });
 

@@ -2,7 +2,7 @@
 import { getStartChanges } from '../domain/index.js';
 import {
   assertActionAllowed,
-  assertHostNotBlocked,
+  assertBattleVisible,
   runBattleTransaction,
 } from './battleDocuments.js';
 import { cancelBattles, closeBattles } from './closeBattles.js';
@@ -11,7 +11,7 @@ import { removeParticipant, addParticipant } from './participants.js';
 export function joinBattle(caller, { battleId }) {
   return runBattleTransaction(caller, battleId, async (context, battle) => {
     if (battle.participantIds.includes(caller.playerId)) return;
-    await assertHostNotBlocked(context, battle);
+    await assertBattleVisible(context, battle);
     assertActionAllowed(context, 'JOIN', battle);
     await addParticipant(context, battle);
   });
