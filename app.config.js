@@ -12,10 +12,6 @@ const INTER_FONTS = [
     path: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
   },
   { weight: 500, path: require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf') },
-  {
-    weight: 600,
-    path: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-  },
   { weight: 700, path: require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf') },
   {
     weight: 800,

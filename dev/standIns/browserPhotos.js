@@ -24,9 +24,10 @@ export const browserPhotoFiles = {
   remove: async (key) => localStorage.removeItem(getStorageKey(key)),
 };
 
-/** The real picker, or a denied permission when the address has `?photos=denied`. */
+/** The real picker, or a denied camera permission when the address has `?photos=denied`. */
 export async function pickBrowserPhoto(sourceName) {
-  if (sessionStorage.photos !== 'denied') return pickPhoto(sourceName);
-  const reason = sourceName === 'camera' ? ClientReason.CAMERA_DENIED : ClientReason.LIBRARY_DENIED;
-  throw new AppError(reason, 'The address has photos=denied');
+  if (sourceName === 'camera' && sessionStorage.photos === 'denied') {
+    throw new AppError(ClientReason.CAMERA_DENIED, 'The address has photos=denied');
+  }
+  return pickPhoto(sourceName);
 }

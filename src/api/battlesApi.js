@@ -1,6 +1,7 @@
 import { ACTIVE_BATTLE_STATES, getStatsId } from '@gatuo/functions/domain';
 import { collection, doc, documentId, limit, orderBy, query, where } from 'firebase/firestore';
 
+import { ClientReason } from '../lib/errors.js';
 import { fetchDocuments, watchDocument, watchDocuments } from './firestore.js';
 import { fetchPlayersById } from './playersApi.js';
 import { createCallable } from './request.js';
@@ -18,8 +19,15 @@ export const confirmMatchResult = createCallable('confirmMatchResult');
 export const disputeMatchResult = createCallable('disputeMatchResult');
 export const listVenueBattles = createCallable('listVenueBattles');
 
+/** The rules deny a battle to a player whom a participant has blocked; it then reads as missing. */
 export function watchBattle({ db }, battleId, observer) {
-  return watchDocument(doc(db, 'battles', battleId), observer);
+  return watchDocument(doc(db, 'battles', battleId), {
+    ...observer,
+    onError: (error) =>
+      error.reason === ClientReason.PERMISSION_DENIED
+        ? observer.onData(null)
+        : observer.onError(error),
+  });
 }
 
 function createOwnBattlesQuery(db, playerId, ...constraints) {

@@ -51,16 +51,17 @@ export async function fetchPage(baseQuery, { descendingFields, pageSize, cursor 
 }
 
 /** Offline, the SDK emits empty or partial `fromCache` snapshots, which must not replace data. */
-function watchServerSnapshots(reference, parseSnapshot, { onData, onDisconnect, onError }) {
+function watchServerSnapshots(reference, parseSnapshot, { onData, onCachedSnapshot, onError }) {
   return onSnapshot(
     reference,
     { includeMetadataChanges: true },
-    (snapshot) => (snapshot.metadata.fromCache ? onDisconnect() : onData(parseSnapshot(snapshot))),
+    (snapshot) =>
+      snapshot.metadata.fromCache ? onCachedSnapshot() : onData(parseSnapshot(snapshot)),
     (error) => onError(convertFirebaseError(error)),
   );
 }
 
-/** `observer` is `{ onData, onDisconnect, onError }`. Returns the unsubscribe function. */
+/** `observer` is `{ onData, onCachedSnapshot, onError }`. Returns the unsubscribe function. */
 export function watchDocument(reference, observer) {
   return watchServerSnapshots(reference, parseDocument, observer);
 }

@@ -12,8 +12,8 @@ import { fetchCount, watchDocuments } from './firestore.js';
 
 export const LEADERBOARD_PAGE_SIZE = 30;
 
-/** A `board` is `{ generation, county }`, with a `county` of null for the whole country. */
-function createBoardQuery(db, { generation, county }) {
+/** A leaderboard's `scope` is `{ generation, county }`, with a `county` of null for the whole country. */
+function createLeaderboardQuery(db, { generation, county }) {
   return query(
     collection(db, 'genStats'),
     where('generation', '==', generation),
@@ -25,15 +25,15 @@ function createBoardQuery(db, { generation, county }) {
   );
 }
 
-export function watchLeaderboard({ db }, { board, rowLimit }, observer) {
-  return watchDocuments(query(createBoardQuery(db, board), limit(rowLimit)), observer);
+export function watchLeaderboard({ db }, { scope, rowLimit }, observer) {
+  return watchDocuments(query(createLeaderboardQuery(db, scope), limit(rowLimit)), observer);
 }
 
 /** Counts the rows ahead of the genStats document `stats`, without reading them. */
-export async function fetchRank({ db }, { board, stats }) {
+export async function fetchRank({ db }, { scope, stats }) {
   const { points, winRate, playerCreatedAt, id } = stats;
   const rowsAhead = query(
-    createBoardQuery(db, board),
+    createLeaderboardQuery(db, scope),
     endBefore(points, winRate, playerCreatedAt, id),
   );
   return (await fetchCount(rowsAhead)) + 1;

@@ -35,9 +35,16 @@ export async function awaitRequest(request) {
   }
 }
 
+/** Resolves to the signed-in user's current ID token, which is refreshed if it has expired. */
+export function fetchIdToken(auth) {
+  return awaitRequest(auth.authStateReady().then(() => auth.currentUser?.getIdToken()));
+}
+
 /** Returns `(firebase, input) => Promise<output>` for the Cloud Function `name`. */
 export function createCallable(name) {
-  return async ({ functions }, input = {}) => {
+  return async ({ auth, functions }, input = {}) => {
+    // After a failed refresh the SDK would call without a token, whose refusal ends the session.
+    await fetchIdToken(auth);
     const response = await awaitRequest(httpsCallable(functions, name)(input));
     return response.data;
   };

@@ -2,7 +2,7 @@ import { collection, doc, limit, orderBy, query, runTransaction, where } from 'f
 
 import { AppError, ClientReason } from '../lib/errors.js';
 import { fetchDocuments, fetchPage } from './firestore.js';
-import { awaitRequest, createCallable } from './request.js';
+import { awaitRequest, createCallable, fetchIdToken } from './request.js';
 
 const TOPS_PAGE_SIZE = 24;
 
@@ -39,11 +39,19 @@ export async function fetchCollectionPreview({ db }, ownerId) {
 
 /** A transaction fails when offline, where a plain write would wait in the SDK's memory. */
 async function writeTop({ auth, db }, topId, write) {
-  // A token refresh that fails inside a transaction trips an assertion in the SDK and never settles.
-  await awaitRequest(auth.authStateReady().then(() => auth.currentUser?.getIdToken()));
-  const topRef = doc(db, 'tops', topId);
-  const update = async (transaction) => write(transaction, await transaction.get(topRef));
-  return awaitRequest(runTransaction(db, update, { maxAttempts: 2 }));
+  // If a token refresh fails inside a transaction, the SDK throws internally and never settles.
+  await fetchIdToken(auth);
+  let isSettled = false;
+  async function update(transaction) {
+    const snapshot = await transaction.get(doc(db, 'tops', topId));
+    // A timeout does not cancel the transaction, which could otherwise overwrite a later edit.
+    if (!isSettled) write(transaction, snapshot);
+  }
+  try {
+    await awaitRequest(runTransaction(db, update, { maxAttempts: 2 }));
+  } finally {
+    isSettled = true;
+  }
 }
 
 /** Leaves an existing top unchanged, so that a replay is harmless. */

@@ -2,6 +2,7 @@ import {
   DUPLICATE_VENUE_RADIUS_METERS,
   getBoundingBox,
   getDistanceMeters,
+  REVIEW_BADGE_VENUE_COUNT,
 } from '@gatuo/functions/domain';
 import { collection, doc, limit, query, where } from 'firebase/firestore';
 
@@ -30,6 +31,12 @@ export function watchOwnVenuePhotos({ db }, { playerId, venueId }, observer) {
 export function watchOwnVenueReviews({ db }, { playerId, venueId }, observer) {
   const filters = [where('playerId', '==', playerId), where('venueId', '==', venueId)];
   return watchDocuments(query(collection(db, 'venueReviews'), ...filters), observer);
+}
+
+/** Stops at the number of reviews that earns the badge. */
+export function watchBadgeReviews({ db }, playerId, observer) {
+  const constraints = [where('playerId', '==', playerId), limit(REVIEW_BADGE_VENUE_COUNT)];
+  return watchDocuments(query(collection(db, 'venueReviews'), ...constraints), observer);
 }
 
 /** Returns the venues so close to `position` that a new one there would probably repeat them. */

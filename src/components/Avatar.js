@@ -1,21 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getInitial } from '../lib/getInitial';
-import { avatarColors, createGlow, createTint, layout, radius } from '../theme';
+import { getPlayerColor } from '../lib/getPlayerColor';
+import { colors, createGlow, createTint, layout, radius } from '../theme';
 import { Photo } from './Photo';
 import { Text } from './Text';
 
-function getAvatarColor(playerId) {
-  const checksum = [...playerId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return avatarColors[checksum % avatarColors.length];
-}
-
-/** `player` is `{ id, nickname, avatarKey }`. The initial shows until the photo has loaded. */
+/** `player` is `{ id, nickname, avatarKey, generations? }`. The initial shows until the photo has loaded. */
 export function Avatar({
   player,
   photoUri,
   size = 40,
-  color = getAvatarColor(player.id),
+  isOwn = false,
+  color = isOwn ? colors.accent : getPlayerColor(player),
   hasGlow,
   style,
 }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsConnected } from '../hooks/useIsConnected';
+import { useAreListenersConnected } from '../hooks/useAreListenersConnected';
 import { formatDateTime } from '../lib/formatTime';
 import { spacing } from '../theme';
 import { Caption } from './Text';
@@ -9,7 +9,7 @@ import { Caption } from './Text';
 /** While disconnected, says when the data on screen was received. */
 export function CachedDataNotice({ updatedAt }) {
   const { t } = useTranslation();
-  if (useIsConnected() || !updatedAt) return null;
+  if (useAreListenersConnected() || !updatedAt) return null;
   return (
     <Caption align="center" style={styles.notice}>
       {t('common.cachedAt', { time: formatDateTime(updatedAt) })}
@@ -18,5 +18,5 @@ export function CachedDataNotice({ updatedAt }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingTop: spacing.xs },
+  notice: { paddingVertical: spacing.xs },
 });

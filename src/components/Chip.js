@@ -12,22 +12,28 @@ function getChipColors(isSelected, color) {
   return { fill: colors.foreground, border: colors.foreground, text: colors.background };
 }
 
-/** One option of a radio group. `color` adds a dot and colours the selected state. */
-export function Chip({ label, color, isSelected, onPress }) {
+/** One option of a radio group. `color` marks it with a dot, or with its `count` if it has one. */
+export function Chip({ label, count, color, isSelected, onPress }) {
   const { fill, border, text } = getChipColors(isSelected, color);
+  const hasCount = count !== undefined;
   return (
     <Touchable
       role="radio"
-      label={label}
+      label={hasCount ? `${label} ${count}` : label}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.touchTarget}
     >
       <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
-        {color && <View style={[styles.dot, { backgroundColor: color }]} />}
+        {color && !hasCount && <View style={[styles.dot, { backgroundColor: color }]} />}
         <Text variant="control" color={text} style={isSelected && styles.selectedLabel}>
           {label}
         </Text>
+        {hasCount && (
+          <Text variant="tag" color={color}>
+            {count}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -44,7 +50,7 @@ const styles = StyleSheet.create({
     ...layout.tightRow,
     justifyContent: 'center',
     minHeight: 36,
-    paddingHorizontal: spacing.sm - 2,
+    paddingHorizontal: spacing.xs + 1,
     borderRadius: radius.pill,
     borderWidth: 1,
   },

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsConnected } from '../hooks/useIsConnected';
+import { useAreListenersConnected } from '../hooks/useAreListenersConnected';
 import { NoticeBar } from './NoticeBar';
 
 export function ConnectionBar() {
   const { t } = useTranslation();
-  if (useIsConnected()) return null;
+  if (useAreListenersConnected()) return null;
   return <NoticeBar icon="offline" message={t('common.reconnecting')} />;
 }

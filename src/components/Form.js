@@ -1,4 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +6,7 @@ import { useLayoutSize } from '../hooks/useLayoutSize';
 import { colors, layout, spacing } from '../theme';
 import { Button } from './Button';
 import { Footer } from './Footer';
-import { PICK_PHOTO_MUTATION_KEY } from './usePhotoPicker';
+import { useIsPickingPhoto } from './usePhotoPicker';
 
 /** Scrolling fields with a submit button; both the focused field and the button clear the keyboard. */
 export function Form({
@@ -20,8 +19,7 @@ export function Form({
 }) {
   useAnnouncement(errorMessage);
   const insets = useSafeAreaInsets();
-  // A photo that is still being resized would be missing from the submitted values.
-  const isPickingPhoto = useIsMutating({ mutationKey: PICK_PHOTO_MUTATION_KEY }) > 0;
+  const isPickingPhoto = useIsPickingPhoto();
   const [footerSize, onFooterLayout] = useLayoutSize();
   return (
     <>

@@ -1,4 +1,5 @@
 import { GENERATIONS } from '@gatuo/functions/domain';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,18 +9,27 @@ import { Chip } from './Chip';
 /** With `hasAllOption`, a `value` of null means every generation. `counts` is keyed by generation. */
 export function GenerationFilter({ value, onChange, hasAllOption = false, counts }) {
   const { t } = useTranslation();
+  const scrollViewRef = useRef(null);
 
-  function getLabel(generation) {
-    const name = t(`generations.${generation}`);
-    return counts ? `${name} ${counts[generation] ?? 0}` : name;
+  // The row overflows by about one chip on a small phone, so one of its ends shows any selection.
+  const isInSecondHalf = GENERATIONS.indexOf(value) > GENERATIONS.length / 2;
+  function scrollToSelection(animated) {
+    if (isInSecondHalf) scrollViewRef.current.scrollToEnd({ animated });
+    else scrollViewRef.current.scrollTo({ x: 0, animated });
   }
+  const handleSelectionChange = useEffectEvent(() => scrollToSelection(true));
+  useEffect(() => {
+    handleSelectionChange();
+  }, [value]);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('common.generationFilter')}
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollToSelection(false)}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
@@ -29,7 +39,8 @@ export function GenerationFilter({ value, onChange, hasAllOption = false, counts
       {GENERATIONS.map((generation) => (
         <Chip
           key={generation}
-          label={getLabel(generation)}
+          label={t(`generations.${generation}`)}
+          count={counts && (counts[generation] ?? 0)}
           color={generationColors[generation]}
           isSelected={value === generation}
           onPress={() => onChange(generation)}

@@ -8,7 +8,6 @@ import { Touchable } from './Touchable';
 export function ListRow({
   leading,
   title,
-  titleColor,
   titleAccessory,
   subtitle,
   trailing,
@@ -21,7 +20,7 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         <View style={layout.row}>
-          <Text variant="label" color={titleColor} numberOfLines={1} style={layout.shrink}>
+          <Text variant="label" numberOfLines={1} style={layout.shrink}>
             {title}
           </Text>
           {titleAccessory}

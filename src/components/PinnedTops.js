@@ -7,10 +7,9 @@ import Animated, {
   LinearTransition,
 } from 'react-native-reanimated';
 
-import { colors, generationColors, layout, radius, spacing } from '../theme';
+import { applyOpacity, colors, generationColors, layout, radius, sizes, spacing } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { GenerationTag } from './Tag';
 import { Caption, Text } from './Text';
 import { TopImage } from './TopImage';
@@ -37,19 +36,22 @@ function FilledSlot({ top, slotNumber, onPress, onUnpin }) {
           {top.name}
         </Text>
         <GenerationTag generation={top.generation} />
-        <Text variant="control" color={color} style={[styles.name, styles.slotNumber]}>
-          {slotNumber}
-        </Text>
+        <View style={[styles.disc, styles.slotNumber]}>
+          <Text variant="tag" color={color} allowFontScaling={false}>
+            {slotNumber}
+          </Text>
+        </View>
       </Card>
       {onUnpin && (
-        <IconButton
-          icon="pin"
-          iconSize={16}
-          color={color}
+        <Touchable
           label={t('pins.unpinLabel', { name: top.name })}
           onPress={() => onUnpin(top)}
           style={styles.unpinButton}
-        />
+        >
+          <View style={styles.disc}>
+            <Icon name="pin" size={14} color={color} />
+          </View>
+        </Touchable>
       )}
     </Animated.View>
   );
@@ -99,13 +101,34 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: spacing.xs + 2,
-    paddingTop: spacing.xl + spacing.sm,
-    paddingHorizontal: spacing.sm,
+    padding: 0,
+    paddingBottom: spacing.md,
   },
-  image: { width: '100%', aspectRatio: 1, borderRadius: radius.control },
-  name: { fontWeight: '700', maxWidth: '100%' },
-  slotNumber: { position: 'absolute', top: spacing.sm, left: spacing.md },
-  unpinButton: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  image: {
+    width: '100%',
+    aspectRatio: 0.94,
+    borderTopLeftRadius: radius.card - 1,
+    borderTopRightRadius: radius.card - 1,
+  },
+  name: { fontWeight: '700', maxWidth: '100%', paddingHorizontal: spacing.sm },
+  // Keeps the number and the pin legible on any photo.
+  disc: {
+    ...layout.center,
+    width: 22,
+    height: 22,
+    backgroundColor: applyOpacity(colors.background, 0.8),
+    borderRadius: radius.pill,
+  },
+  slotNumber: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  unpinButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    padding: spacing.xs + 1,
+  },
   emptySlot: {
     ...layout.placeholder,
     flex: 1,

@@ -5,8 +5,13 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `options` are `{ value, label, icon?, trailingIcon? }`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+const SEGMENT_INSET = 3;
+
+/**
+ * `options` are `{ value, label, icon?, trailingIcon? }`. Use `isCompact` inside a row: on a phone,
+ * growing segments would make the control take the row's whole width.
+ */
+export function SegmentedControl({ label, options, value, onChange, isCompact = false }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -19,7 +24,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isCompact && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
@@ -43,13 +48,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, padding: 3 },
+  touchTarget: { minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  growing: { flexGrow: 1 },
   segment: {
     ...layout.tightRow,
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * SEGMENT_INSET,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm + 2,
-    borderRadius: radius.control - 3,
+    borderRadius: radius.control - SEGMENT_INSET,
   },
   selectedSegment: { backgroundColor: colors.foreground },
   selectedLabel: { fontWeight: '700' },

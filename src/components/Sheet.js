@@ -1,9 +1,10 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '../hooks/useBackButton';
 import { registerOpenSheet } from '../store/sheetStore';
 import { hideToast } from '../store/toastStore';
 import { colors, layout, radius, sizes, spacing } from '../theme';
@@ -40,10 +41,7 @@ export function Sheet({ title, message, onClose, children }) {
   const modalRef = useRef(null);
   const unmountedModalRef = useRef(null);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(onClose);
 
   useEffect(() => {
     unmountedModalRef.current = null;
@@ -52,14 +50,9 @@ export function Sheet({ title, message, onClose, children }) {
     const modal = modalRef.current;
     modal.present();
     const unregisterSheet = registerOpenSheet();
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
-        : null;
     return () => {
       unmountedModalRef.current = modal;
       unregisterSheet();
-      backSubscription?.remove();
     };
   }, []);
 
@@ -85,6 +78,8 @@ export function Sheet({ title, message, onClose, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
+          // The library keeps an unmounted sheet's buttons on screen while it slides out.
+          onStartShouldSetResponderCapture={() => unmountedModalRef.current !== null}
           style={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={layout.stack}>

@@ -30,7 +30,7 @@ export function SkeletonBlock({ width, height, borderRadius = radius.card, style
   return <View style={[styles.block, { width, height, borderRadius }, style]} />;
 }
 
-function SkeletonRows({ rowCount }) {
+export function SkeletonRows({ rowCount }) {
   return Array.from({ length: rowCount }, (_, rowIndex) => (
     <View key={rowIndex} style={layout.wideRow}>
       <SkeletonBlock width={40} height={40} borderRadius={radius.pill} />

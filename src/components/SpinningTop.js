@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { generationImages } from '../assets/artwork';
 import { useLoopProgress } from '../hooks/useLoopProgress';
 
 const WOBBLE_DEGREES = 9;
 
-/** `isSideView` is for the wooden top, which is drawn from the side and wobbles instead. */
-export function SpinningTop({ image, size, periodMs, isSideView = false }) {
+/** The wooden top is drawn from the side, so it wobbles instead. */
+export function SpinningTop({ generation, image = generationImages[generation], size, periodMs }) {
+  const isSideView = generation === 'WOOD';
   const progress = useLoopProgress(periodMs);
   const spinStyle = useAnimatedStyle(() => {
     const degrees = isSideView

@@ -24,17 +24,17 @@ export const TopCard = memo(function TopCard({ top, onPress, onTogglePin }) {
   return (
     <View style={styles.cell}>
       <Card label={label} onPress={() => onPress(top)} style={styles.card}>
-        <TopImage top={top} style={styles.image} />
+        <View>
+          <TopImage top={top} style={styles.image} />
+          <GenerationTag generation={top.generation} style={styles.generationTag} />
+        </View>
         <View style={styles.texts}>
           <Text variant="label" numberOfLines={1}>
             {top.name}
           </Text>
-          <View style={layout.row}>
-            <GenerationTag generation={top.generation} />
-            <Caption numberOfLines={1} style={layout.fill}>
-              {top.partsText.split('\n')[0]}
-            </Caption>
-          </View>
+          <Caption numberOfLines={1}>
+            {top.partsText.trim().split('\n')[0] || t('top.noParts')}
+          </Caption>
         </View>
         {top.isPending && <PendingTag style={styles.pendingTag} />}
       </Card>
@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },
-  texts: { gap: spacing.xs, padding: spacing.sm + 2 },
+  generationTag: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
+  texts: { gap: spacing.xs / 2, padding: spacing.sm + 2 },
   pendingTag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   pinButton: { position: 'absolute', top: spacing.xs, right: spacing.xs, padding: 6 },
   pinDisc: {

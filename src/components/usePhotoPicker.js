@@ -1,42 +1,44 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ClientReason } from '../lib/errors';
 import { useServices } from '../services/ServicesContext';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
-export const PICK_PHOTO_MUTATION_KEY = ['pickPhoto'];
+const PICK_PHOTO_MUTATION_KEY = ['pickPhoto'];
 
-const DENIED_REASONS = [ClientReason.CAMERA_DENIED, ClientReason.LIBRARY_DENIED];
+/** A photo that is still being resized would be missing from the submitted values. */
+export function useIsPickingPhoto() {
+  return useIsMutating({ mutationKey: PICK_PHOTO_MUTATION_KEY }) > 0;
+}
 
 /** Calls `onPicked({ key, uri })`. Render `permissionSheet`, which explains a denied permission. */
 export function usePhotoPicker(onPicked) {
   const { t } = useTranslation();
   const { pickPhoto, openAppSettings } = useServices();
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationKey: PICK_PHOTO_MUTATION_KEY,
     mutationFn: (sourceName) => pickPhoto(sourceName),
-    meta: { inlineReasons: DENIED_REASONS },
+    meta: { inlineReasons: [ClientReason.CAMERA_DENIED] },
     onSuccess: (photo) => photo && onPicked(photo),
   });
 
-  const reason = picking.error?.reason;
-  const permissionSheet = DENIED_REASONS.includes(reason) && (
+  const permissionSheet = pickMutation.error?.reason === ClientReason.CAMERA_DENIED && (
     <ConfirmationSheet
-      title={t(`photo.deniedTitles.${reason}`)}
+      title={t('photo.deniedTitle')}
       message={t('photo.deniedMessage')}
       confirmLabel={t('common.openSettings')}
       onConfirm={() => {
-        picking.reset();
+        pickMutation.reset();
         openAppSettings();
       }}
-      onClose={picking.reset}
+      onClose={pickMutation.reset}
     />
   );
 
   return {
-    pickPhoto: picking.mutate,
-    busySourceName: picking.isPending ? picking.variables : null,
+    pickPhoto: pickMutation.mutate,
+    busySourceName: pickMutation.isPending ? pickMutation.variables : null,
     permissionSheet,
   };
 }

@@ -7,6 +7,10 @@ export function formatDistance(distanceMeters) {
   return roundedMeters < 1000 ? `${roundedMeters} m` : `${(roundedMeters / 1000).toFixed(1)} km`;
 }
 
+export function formatVenueDistance({ distanceMeters }) {
+  return i18n.t('venue.distance', { distance: formatDistance(distanceMeters) });
+}
+
 export function formatDirection(bearingDegrees) {
   const directionIndex = Math.round((bearingDegrees / 360) * DIRECTION_COUNT) % DIRECTION_COUNT;
   return i18n.t(`nearby.directions.${directionIndex}`);

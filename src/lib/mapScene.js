@@ -14,7 +14,7 @@ const EARTH_CIRCUMFERENCE_METERS = 40_075_016;
 const TILE_SIZE = 512;
 const RADIUS_MARGIN_RATIO = 1.09;
 
-function toCoordinates({ lat, lng }) {
+export function toCoordinates({ lat, lng }) {
   return [lng, lat];
 }
 
@@ -62,11 +62,11 @@ export function createMapScene({ center, areas = [], markers }) {
     text: '',
   });
   const radiusLabel = createPoint(getDestination(center, NEARBY_RADIUS_METERS, 0), {
-    size: 36,
-    color: colors.background,
-    fillColor: colors.accent,
+    size: 40,
+    color: colors.accent,
+    fillColor: colors.background,
     borderWidth: 0,
-    text: `${NEARBY_RADIUS_METERS / 1000}km`,
+    text: `${NEARBY_RADIUS_METERS / 1000} km`,
   });
   return {
     areas: createCollection([searchArea, ...areas]),

@@ -6,7 +6,7 @@ import { QueryProvider } from '../queries/QueryProvider';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useSessionStore } from '../store/sessionStore';
-import { useSheetStore } from '../store/sheetStore';
+import { useHasOpenSheet } from '../store/sheetStore';
 import { colors, layout } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
@@ -18,7 +18,7 @@ const NAVIGATION_THEME = {
 
 /** Keeps a screen reader inside an open sheet, which the provider renders beside this view. */
 function ScreenLayer({ children }) {
-  const hasOpenSheet = useSheetStore((state) => state.openSheetCount > 0);
+  const hasOpenSheet = useHasOpenSheet();
   return (
     <View aria-hidden={hasOpenSheet} collapsable={false} style={layout.fill}>
       {children}

@@ -10,7 +10,7 @@ const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
 
 const BattleTasksContext = createContext(null);
 
-/** Listens, once for all screens, for what waits for the player's answer. There is no push. */
+/** Listens, once for all screens, for results and invitations that need the player's response. */
 export function BattleTasksProvider({ children }) {
   const { playerId } = useSession();
   const nowMs = useNow(CLOCK_INTERVAL_MS);

@@ -8,6 +8,7 @@ export const queryKeys = {
   venue: (venueId) => ['venue', venueId],
   ownVenuePhotos: (venueId) => ['ownVenuePhotos', venueId],
   ownVenueReviews: (venueId) => ['ownVenueReviews', venueId],
+  badgeReviews: () => ['badgeReviews'],
 
   battle: (battleId) => ['battle', battleId],
   participants: (battleId, participantIds) => ['participants', battleId, participantIds],
@@ -28,6 +29,6 @@ export const queryKeys = {
   matches: () => ['matches'],
   history: (playerId) => ['matches', 'history', playerId],
   headToHead: (opponentId) => ['matches', 'headToHead', opponentId],
-  leaderboard: (board, rowLimit) => ['leaderboard', board, rowLimit],
-  rank: (board, playerId) => ['matches', 'rank', board, playerId],
+  leaderboard: (scope, rowLimit) => ['leaderboard', scope, rowLimit],
+  rank: (scope, playerId) => ['matches', 'rank', scope, playerId],
 };

@@ -2,7 +2,7 @@ import { signOutOfFirebase } from '../api/sessionApi';
 import { clearSession, getCurrentPlayerId } from '../store/sessionStore';
 import { removePersistedCache } from './cachePersistence';
 
-/** Forgets the account on this device. `signOutReason` selects the sign-in screen's notice. */
+/** Removes the session and its cache. `signOutReason` selects the sign-in screen's notice. */
 export async function signOutLocally(firebase, signOutReason = null) {
   const playerId = getCurrentPlayerId();
   if (!playerId) return;

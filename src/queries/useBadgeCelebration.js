@@ -9,12 +9,12 @@ import { useBadges } from './usePlayer';
 
 const MAX_RETRY_COUNT = 3;
 
-/** Returns the next badge to celebrate. The server remembers it, so it shows once on any device. */
+/** Returns the next badge to celebrate. The server records it, so it shows once on any device. */
 export function useBadgeCelebration() {
   const badges = useBadges(useSession().playerId).data;
   const isOnline = useIsOnline();
   const [dismissedCodes, setDismissedCodes] = useState([]);
-  const markCelebrated = useOnlineMutation(markBadgeCelebrated, {
+  const markCelebratedMutation = useOnlineMutation(markBadgeCelebrated, {
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isConnectionError(error),
   });
 
@@ -22,11 +22,11 @@ export function useBadgeCelebration() {
     ({ code, celebratedAt }) => !celebratedAt && !dismissedCodes.includes(code),
   );
 
-  function dismiss() {
+  function dismissBadge() {
     setDismissedCodes([...dismissedCodes, badge.code]);
-    markCelebrated.mutate({ code: badge.code });
+    markCelebratedMutation.mutate({ code: badge.code });
   }
 
   // Offline the dismissal could not be recorded, and the celebration would repeat.
-  return { badge: isOnline ? badge : undefined, dismiss };
+  return { badge: isOnline ? badge : undefined, dismissBadge };
 }

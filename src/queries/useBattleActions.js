@@ -6,7 +6,7 @@ import { saveMatchDraft } from '../store/matchDraftStore';
 import { queryKeys } from './queryKeys';
 import { useOnlineMutation } from './useOnlineMutation';
 
-const ROOM_REQUESTS = {
+const BATTLE_REQUESTS = {
   JOIN: battlesApi.joinBattle,
   LEAVE: battlesApi.leaveBattle,
   START: battlesApi.startBattle,
@@ -24,8 +24,8 @@ export function useCreateBattle() {
 }
 
 /** `action` is 'JOIN', 'LEAVE', 'START' or 'CANCEL'. The room's listener shows the effect. */
-export function useRoomAction(action, battleId) {
-  return useOnlineMutation((firebase) => ROOM_REQUESTS[action](firebase, { battleId }), {
+export function useBattleAction(action, battleId) {
+  return useOnlineMutation((firebase) => BATTLE_REQUESTS[action](firebase, { battleId }), {
     onSuccess: playTapHaptic,
   });
 }

@@ -14,9 +14,11 @@ export function useDeviceStateSync(firebase) {
       NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
     );
     focusManager.setEventListener((setFocused) => {
-      const subscription = AppState.addEventListener('change', (state) =>
-        setFocused(state === 'active'),
-      );
+      const subscription = AppState.addEventListener('change', (state) => {
+        setFocused(state === 'active');
+        // iOS sends no network events while the app is in the background.
+        if (state === 'active') NetInfo.refresh();
+      });
       return () => subscription.remove();
     });
     return onlineManager.subscribe((isOnline) => setFirestoreOnline(firebase, isOnline));

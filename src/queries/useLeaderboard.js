@@ -15,14 +15,14 @@ const MAX_ROW_LIMIT = 1000;
 const RANK_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
- * The live rows of one `board`; remount the caller for another. One listener covers all loaded
+ * The live rows of one `scope`; remount the caller for another. One listener covers all loaded
  * rows, so ranks stay consistent. Its limit doubles, so scrolling reads under twice the final limit.
  */
-export function useLeaderboard(board, { isPersisted }) {
+export function useLeaderboard(scope, { isPersisted }) {
   const [rowLimit, setRowLimit] = useState(LEADERBOARD_PAGE_SIZE);
   const leaderboard = useLiveQuery({
-    queryKey: queryKeys.leaderboard(board, rowLimit),
-    subscribe: (firebase, observer) => watchLeaderboard(firebase, { board, rowLimit }, observer),
+    queryKey: queryKeys.leaderboard(scope, rowLimit),
+    subscribe: (firebase, observer) => watchLeaderboard(firebase, { scope, rowLimit }, observer),
     isEnabled: useIsVisible(),
     placeholderData: keepPreviousData,
     ...(isPersisted && rowLimit === LEADERBOARD_PAGE_SIZE && PERSISTED_QUERY_OPTIONS),
@@ -38,10 +38,10 @@ export function useLeaderboard(board, { isPersisted }) {
 /** The rank of the genStats document `stats` in `county`, or nationally if that is null. */
 export function useRank(stats, county) {
   const { firebase } = useServices();
-  const board = { generation: stats?.generation, county };
+  const scope = { generation: stats?.generation, county };
   return useQuery({
-    queryKey: queryKeys.rank(board, stats?.playerId),
-    queryFn: stats ? () => fetchRank(firebase, { board, stats }) : skipToken,
+    queryKey: queryKeys.rank(scope, stats?.playerId),
+    queryFn: stats ? () => fetchRank(firebase, { scope, stats }) : skipToken,
     enabled: useIsVisible(),
     // A count cannot be listened to, and other players' results change it.
     refetchInterval: RANK_REFRESH_INTERVAL_MS,

@@ -6,7 +6,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { AppError, ClientReason } from '../lib/errors';
@@ -21,12 +21,13 @@ const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
  * and online. `subscribe(firebase, observer)` starts it and returns its unsubscribe function.
  */
 export function useLiveQuery({ queryKey, subscribe, isEnabled = true, ...queryOptions }) {
-  const { firebase } = useServices();
+  const { firebase, crashReporter } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isRestoring = useIsRestoring();
   const [subscriptionIndex, resubscribe] = useReducer((index) => index + 1, 0);
   const [error, setError] = useState(null);
+  const hasReportedErrorRef = useRef(false);
   const { data, dataUpdatedAt, isPlaceholderData } = useQuery({
     queryKey,
     queryFn: skipToken,
@@ -62,9 +63,14 @@ export function useLiveQuery({ queryKey, subscribe, isEnabled = true, ...queryOp
         clearDrop();
         queryClient.setQueryData(queryKey, serverData);
       },
-      onDisconnect: expectServerSnapshot,
+      onCachedSnapshot: expectServerSnapshot,
       // The SDK ends a listener after an error.
       onError(listenerError) {
+        // Once, because an error such as a missing index repeats with every subscription.
+        if (!(listenerError instanceof AppError) && !hasReportedErrorRef.current) {
+          hasReportedErrorRef.current = true;
+          crashReporter.reportError(listenerError);
+        }
         clearTimeout(timer);
         reportDrop(listenerError);
         timer = setTimeout(resubscribe, RESUBSCRIBE_DELAY_MS);

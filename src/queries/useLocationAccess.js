@@ -1,9 +1,10 @@
+import { SECOND_MS } from '@gatuo/functions/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext';
 import { queryKeys } from './queryKeys';
 
-const SERVICES_POLL_INTERVAL_MS = 2000;
+const SERVICES_POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Rechecks whenever the app returns to the foreground, for example from the system settings. */
 export function useLocationAccess() {

@@ -1,4 +1,4 @@
-import { Reason } from '@gatuo/functions/domain';
+import { ACCOUNT_DELETED, Reason } from '@gatuo/functions/domain';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -7,7 +7,7 @@ import { useServices } from '../services/ServicesContext';
 import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
 import { signOutLocally } from './signOutLocally';
-import { ACCOUNT_DELETED, useClearDeletedAccountData } from './useDeleteAccount';
+import { useClearDeletedAccountData } from './useClearDeletedAccountData';
 import { useLiveQuery } from './useLiveQuery';
 import { SESSION_ENDING_MUTATION_KEY } from './useSignOut';
 

@@ -77,9 +77,9 @@ export function useTopActions() {
         return true;
       },
 
-      retryEdit: (edit) => queue.enqueue(edit),
+      retryEdit: (edit) => queue.retryRefusedEdit(edit),
 
-      retryEditWithoutPhoto: (edit) => queue.enqueue(removePhotoFromEdit(edit)),
+      retryEditWithoutPhoto: (edit) => queue.retryRefusedEdit(removePhotoFromEdit(edit)),
 
       discardEdit: (edit) => queue.discardRefusedEdit(edit),
     };

@@ -5,11 +5,13 @@ import {
   addVenuePhoto,
   removeVenuePhoto,
   reviewVenue,
+  watchBadgeReviews,
   watchOwnVenuePhotos,
   watchOwnVenueReviews,
   watchVenue,
 } from '../api/venuesApi';
 import { useIsVisible } from '../hooks/useIsVisible';
+import { PERSISTED_QUERY_OPTIONS } from './cachePersistence';
 import { locateVenue, removeNearbyVenue } from './nearbyCache';
 import { queryKeys } from './queryKeys';
 import { useSession } from './SessionContext';
@@ -62,6 +64,18 @@ export function useOwnVerdict(venueId) {
     watchOwnVenueReviews,
     venueId,
   )?.[0]?.verdict;
+}
+
+/** The signed-in player's progress towards the review badge, or undefined until it has loaded. */
+export function useReviewedVenueCount({ isEnabled }) {
+  const { playerId } = useSession();
+  const isVisible = useIsVisible();
+  return useLiveQuery({
+    queryKey: queryKeys.badgeReviews(),
+    subscribe: (firebase, observer) => watchBadgeReviews(firebase, playerId, observer),
+    isEnabled: isEnabled && isVisible,
+    ...PERSISTED_QUERY_OPTIONS,
+  }).data?.length;
 }
 
 export function useReviewVenue() {

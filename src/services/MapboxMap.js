@@ -11,6 +11,7 @@ import Mapbox, {
 import { useEffect, useRef } from 'react';
 
 import { mapPinImages } from '../assets/artwork';
+import { getPointPosition, toCoordinates } from '../lib/mapScene';
 import { colors, layout, sizes } from '../theme';
 
 const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
@@ -52,8 +53,8 @@ function disableTelemetry() {
   isTelemetryDisabled = true;
 }
 
-function toCameraStop({ lat, lng, zoom }) {
-  return { centerCoordinate: [lng, lat], zoomLevel: zoom };
+function toCameraStop(camera) {
+  return { centerCoordinate: toCoordinates(camera), zoomLevel: camera.zoom };
 }
 
 /** Draws a scene from `src/lib/mapScene.js`. A new `camera` object moves the map. */
@@ -93,9 +94,7 @@ function MapboxMap({ scene, camera, onZoomChange, onMarkerPress, onMapPress, onL
       }}
       onMapLoadingError={handleLoadingError}
       onMapIdle={({ properties }) => onZoomChange?.(properties.zoom)}
-      onPress={({ geometry: { coordinates } }) =>
-        onMapPress({ lat: coordinates[1], lng: coordinates[0] })
-      }
+      onPress={(point) => onMapPress(getPointPosition(point))}
     >
       <Camera ref={cameraRef} defaultSettings={toCameraStop(camera)} />
       <Images images={mapPinImages} />

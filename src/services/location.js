@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@gatuo/functions/domain';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
-const LAST_KNOWN_POSITION_MAX_AGE_MS = 30 * 60 * 1000;
+const LAST_KNOWN_POSITION_MAX_AGE_MS = 30 * MINUTE_MS;
 
 function toPosition({ coords }) {
   return { lat: coords.latitude, lng: coords.longitude };

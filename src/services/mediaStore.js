@@ -45,21 +45,12 @@ export function createMediaStore({
   readBytes,
   timeoutMs = REQUEST_TIMEOUT_MS,
 }) {
-  async function getAuthorization() {
-    try {
-      return `Bearer ${await getIdToken()}`;
-    } catch (error) {
-      if (error.code !== 'auth/network-request-failed') throw error;
-      throw new AppError(ClientReason.NETWORK_FAILED, error.message);
-    }
-  }
-
   function urlFor(key, { isThumbnail } = {}) {
     return `${baseUrl}/${key}${isThumbnail ? '?size=thumbnail' : ''}`;
   }
 
   async function sendRequest(key, options) {
-    const headers = { ...options.headers, Authorization: await getAuthorization() };
+    const headers = { ...options.headers, Authorization: `Bearer ${await getIdToken()}` };
     const { response, text } = await fetchText(urlFor(key), { ...options, headers }, timeoutMs);
     if (!response.ok) throw createResponseError(response, text);
   }

@@ -9,18 +9,17 @@ const JPEG_QUALITY = 0.85;
 // Decoding more than a 108-megapixel camera's output can exhaust a phone's memory.
 const MAX_SOURCE_PIXELS = 110_000_000;
 
-const SOURCES = {
-  camera: {
-    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
-    launch: (options) => ImagePicker.launchCameraAsync(options),
-    deniedReason: ClientReason.CAMERA_DENIED,
-  },
-  library: {
-    requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
-    launch: (options) => ImagePicker.launchImageLibraryAsync(options),
-    deniedReason: ClientReason.LIBRARY_DENIED,
-  },
-};
+const PICKER_OPTIONS = { mediaTypes: ['images'] };
+
+/** The system's library picker returns only the chosen photo, so it needs no permission. */
+async function launchPicker(sourceName) {
+  if (sourceName === 'library') {
+    return ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).catch(rejectAsInvalidImage);
+  }
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new AppError(ClientReason.CAMERA_DENIED, 'The camera permission is denied');
+  return ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(rejectAsInvalidImage);
+}
 
 async function resizeToJpeg(uri) {
   // The picker can report the size before EXIF rotation, so the decoded image is measured instead.
@@ -50,13 +49,7 @@ function rejectAsInvalidImage(error) {
  * `key` and the `uri` of a resized JPEG in the cache directory, or null if they cancel.
  */
 export async function pickPhoto(sourceName) {
-  const source = SOURCES[sourceName];
-  const permission = await source.requestPermission();
-  if (!permission.granted) {
-    throw new AppError(source.deniedReason, `The permission for ${sourceName} is denied`);
-  }
-
-  const selection = await source.launch({ mediaTypes: ['images'] }).catch(rejectAsInvalidImage);
+  const selection = await launchPicker(sourceName);
   if (selection.canceled) return null;
   const [{ uri, width, height }] = selection.assets;
   if (width * height > MAX_SOURCE_PIXELS) {

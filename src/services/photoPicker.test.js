@@ -9,7 +9,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 
@@ -49,6 +49,12 @@ test('a huge pixel count is refused before decoding', async () => {
 test('cancelling returns null', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   await expect(pickPhoto('library')).resolves.toBeNull();
+});
+
+test('the library opens without a permission request', async () => {
+  selectPhoto({ reportedSize: { width: 800, height: 600 } });
+  await expect(pickPhoto('library')).resolves.toMatchObject({ uri: 'file:///resized.jpg' });
+  expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a denied camera permission is CAMERA_DENIED', async () => {

@@ -1,15 +1,8 @@
-import { create } from 'zustand';
+import { createCounterStore } from './createCounterStore';
 
-export const useConnectionStore = create(() => ({ droppedListenerCount: 0 }));
-
-function addDroppedListeners(difference) {
-  useConnectionStore.setState((state) => ({
-    droppedListenerCount: state.droppedListenerCount + difference,
-  }));
-}
+const { useStore, register } = createCounterStore();
 
 /** Shows the reconnecting bar until the returned function is called. */
-export function registerDroppedListener() {
-  addDroppedListeners(1);
-  return () => addDroppedListeners(-1);
-}
+export const registerDroppedListener = register;
+
+export const useHasDroppedListener = () => useStore(({ count }) => count > 0);

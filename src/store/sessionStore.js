@@ -8,7 +8,7 @@ const SIGNED_OUT_STATE = {
 };
 
 /**
- * Duplicates what Firebase Auth and the profile say, because both need the network at start and
+ * Duplicates the state of Firebase Auth and the profile, because both need the network at start and
  * the first screen must not wait for it.
  */
 export const useSessionStore = createPersistedStore('session', SIGNED_OUT_STATE);

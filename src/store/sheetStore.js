@@ -1,13 +1,8 @@
-import { create } from 'zustand';
+import { createCounterStore } from './createCounterStore';
 
-export const useSheetStore = create(() => ({ openSheetCount: 0 }));
-
-function addOpenSheets(difference) {
-  useSheetStore.setState((state) => ({ openSheetCount: state.openSheetCount + difference }));
-}
+const { useStore, register } = createCounterStore();
 
 /** Hides the screens from screen readers until the returned function is called. */
-export function registerOpenSheet() {
-  addOpenSheets(1);
-  return () => addOpenSheets(-1);
-}
+export const registerOpenSheet = register;
+
+export const useHasOpenSheet = () => useStore(({ count }) => count > 0);

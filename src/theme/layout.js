@@ -16,6 +16,9 @@ export const layout = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.sm },
+  /** Two columns of `gridCell`s. */
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  gridCell: { width: '50%', padding: spacing.xs },
   stack: { gap: spacing.sm },
   gutter: { paddingHorizontal: spacing.gutter },
   content: { padding: spacing.gutter, paddingTop: spacing.sm, gap: spacing.lg },

@@ -26,7 +26,7 @@ import { db, readDocument, writeDocuments } from '../support/db.js';
 import { buildGenStats } from '../support/testData.js';
 import { createTestVenue } from '../support/testVenues.js';
 
-const BOARD = { county: 'KIN', generation: 'BURST' };
+const SCOPE = { county: 'KIN', generation: 'BURST' };
 const MINUTE_STEP_MS = 5 * MINUTE_MS;
 
 /** Chooses the last option that is at most `leadMinutes` ahead, and returns it in Taiwan time. */
@@ -47,10 +47,10 @@ async function chooseStartTime(page, leadMinutes) {
 /** Plays one match that the guest wins, from two browsers, up to the submitted result. */
 async function playUntilSubmitted(hostPage, guestPage, guestOptions) {
   const venue = await createTestVenue();
-  const host = await openVenue(hostPage, venue, { profile: { county: BOARD.county } });
+  const host = await openVenue(hostPage, venue, { profile: { county: SCOPE.county } });
   const battleId = await createInstantBattle(hostPage, host);
   const guest = await openVenue(guestPage, venue, {
-    profile: { county: BOARD.county },
+    profile: { county: SCOPE.county },
     ...guestOptions,
   });
   await joinFromVenue(guestPage, { isFirstBattle: !guestOptions });
@@ -91,9 +91,9 @@ test('acceptance check 6: a confirmed win on a streak of 2 gives +25 and changes
   page,
   openDevice,
 }) => {
-  await clearLeaderboard(BOARD);
+  await clearLeaderboard(SCOPE);
   const guestPage = await openDevice();
-  const streakStats = { ...BOARD, points: 40, wins: 2, streak: 2, bestStreak: 2 };
+  const streakStats = { ...SCOPE, points: 40, wins: 2, streak: 2, bestStreak: 2 };
   const { guest } = await playUntilSubmitted(page, guestPage, {
     prepare: ({ id, nickname }) =>
       writeDocuments(db, 'genStats', [buildGenStats({ ...streakStats, playerId: id, nickname })]),
@@ -150,7 +150,7 @@ test('the host can cancel an open battle', async ({ page }) => {
   await createInstantBattle(page, await openVenue(page, await createTestVenue()));
   await getButton(page, '取消對戰').click();
   await getButton(getSheet(page), '取消對戰').click();
-  await expect(getText(page, '房主取消了對戰。')).toBeVisible();
+  await expect(getText(page, '這場對戰取消了')).toBeVisible();
 });
 
 test('a battle action offline needs a connection and is not queued', async ({ page }) => {

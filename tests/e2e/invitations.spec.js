@@ -39,7 +39,7 @@ test("an invitation from a player's page arrives live and can be accepted", asyn
   await expect(getText(page, '2/4 人')).toBeVisible();
 });
 
-test('an invitation from a free seat shows that it was declined', async ({ page, openDevice }) => {
+test('an invitation from a free slot shows that it was declined', async ({ page, openDevice }) => {
   const venue = await createTestVenue();
   const inviteePage = await openDevice();
   const invitee = await signInInvitee(inviteePage, venue);

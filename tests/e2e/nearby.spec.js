@@ -126,7 +126,7 @@ test('the generation filter and the mode survive a restart', async ({ page }) =>
   await expect(getControl(page, 'radio', '地圖')).toBeChecked();
 });
 
-test('selecting a venue on the map shows its card with the free seats', async ({ page }) => {
+test('selecting a venue on the map shows its card with the free slots', async ({ page }) => {
   await signInAsNewPlayer(page, {
     prepare: async ({ position }) => {
       const venue = buildVenue(getDestination(position, 2000, 0), { name: '河濱廣場' });

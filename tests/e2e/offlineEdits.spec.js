@@ -103,7 +103,7 @@ test('a top that is created, pinned, edited and deleted offline leaves nothing',
   await setOffline(page, false);
   await waitForEmptyQueue(page, player);
   expect(await readTops(player)).toEqual([]);
-  await expect(getText(page, /沒有同步/)).toHaveCount(0);
+  await expect(getText(page, /同步失敗/)).toHaveCount(0);
 });
 
 test('signing out with unsynced edits warns first', async ({ page }) => {
@@ -139,6 +139,6 @@ test('a refused edit is reported and later edits still sync', async ({ page }) =
   const firstTop = (await readTops(player)).find((top) => top.name === '陀螺1');
   await db.doc(`tops/${firstTop.id}`).delete();
   await setOffline(page, false);
-  await expect(getText(page, '1 項變更沒有同步')).toBeVisible();
+  await expect(getText(page, '1 項變更同步失敗')).toBeVisible();
   await expect.poll(() => readPartsTexts(player)).toEqual(['會成功']);
 });

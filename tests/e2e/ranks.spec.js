@@ -13,26 +13,26 @@ import { clearLeaderboard, scrollBy } from '../support/browserStats.js';
 import { db, writeDocuments } from '../support/db.js';
 import { buildGenStats } from '../support/testData.js';
 
-const BOARD = { county: 'KIN', generation: 'OLD' };
+const SCOPE = { county: 'KIN', generation: 'OLD' };
 
-test.afterEach(() => clearLeaderboard(BOARD));
+test.afterEach(() => clearLeaderboard(SCOPE));
 
 /** Opens a leaderboard of `rowCount` players named 選手1, 選手2, ..., with the own row last. */
 async function openLeaderboard(page, rowCount) {
   const rows = Array.from({ length: rowCount }, (_, rowIndex) =>
     buildGenStats({
-      ...BOARD,
+      ...SCOPE,
       nickname: `選手${rowIndex + 1}`,
       points: (rowCount - rowIndex) * 10 + 20,
     }),
   );
-  await clearLeaderboard(BOARD);
+  await clearLeaderboard(SCOPE);
   await signInAsNewPlayer(page, {
-    profile: { county: BOARD.county },
+    profile: { county: SCOPE.county },
     prepare: ({ id, nickname }) =>
       writeDocuments(db, 'genStats', [
         ...rows,
-        buildGenStats({ ...BOARD, playerId: id, nickname }),
+        buildGenStats({ ...SCOPE, playerId: id, nickname }),
       ]),
   });
   await openTab(page, '排行');

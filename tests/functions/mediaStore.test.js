@@ -6,6 +6,7 @@ import { after, describe, test } from 'node:test';
 import sharp from 'sharp';
 import { createFakeMediaStore } from '../../dev/fakeMediaStore.js';
 import { MAX_PHOTO_BYTES, Reason } from '../../functions/domain/index.js';
+import { fetchIdToken } from '../../src/api/request.js';
 import { ClientReason } from '../../src/lib/errors.js';
 import { createMediaStore } from '../../src/services/mediaStore.js';
 import { createJpeg, downloadBytes, MEDIA_URL } from '../support/testMedia.js';
@@ -83,6 +84,8 @@ for (const [description, handleRequest, reason, timeoutMs] of [
 
 test('a token refresh without a connection is NETWORK_FAILED', async () => {
   const error = Object.assign(new Error('offline'), { code: 'auth/network-request-failed' });
-  const store = createStore({ getIdToken: () => Promise.reject(error) });
+  const currentUser = { getIdToken: () => Promise.reject(error) };
+  const offlineAuth = { authStateReady: async () => {}, currentUser };
+  const store = createStore({ getIdToken: () => fetchIdToken(offlineAuth) });
   await assert.rejects(uploadFirstFile(store), { reason: ClientReason.NETWORK_FAILED });
 });

@@ -27,9 +27,9 @@ await writeDocuments(db, 'genStats', [
 ]);
 
 async function fetchRowIds(county, rowLimit = 30) {
-  const board = { generation: 'OLD', county };
+  const scope = { generation: 'OLD', county };
   const rows = await waitForData((observer) =>
-    watchLeaderboard(client, { board, rowLimit }, observer),
+    watchLeaderboard(client, { scope, rowLimit }, observer),
   );
   return rows.map(({ playerId }) => playerId);
 }
@@ -44,7 +44,7 @@ test("a county's leaderboard has only its players, up to rowLimit", async () => 
 
 test('fetchRank agrees with the order of the rows, also in a tie', async () => {
   const getRank = (county, stats) =>
-    fetchRank(client, { board: { generation: 'OLD', county }, stats });
+    fetchRank(client, { scope: { generation: 'OLD', county }, stats });
   assert.deepEqual(
     await Promise.all(RANKED_STATS.map((stats) => getRank(null, stats))),
     [1, 2, 3, 4, 5],
@@ -104,13 +104,13 @@ test('head-to-head counts only the scored matches of the pair', async () => {
 
 test('acceptance check 6: a win at streak 2 gives 25 points and updates an open leaderboard', async () => {
   const pair = await createTestProfiles(db, 2);
-  const board = { generation: 'BURST', county: null };
+  const scope = { generation: 'BURST', county: null };
   await scoreTestBattle(db, { generation: 'BURST', matches: [pair, pair] });
 
   const leaders = [];
   let scoring;
   await waitForData(
-    (observer) => watchLeaderboard(client, { board, rowLimit: 30 }, observer),
+    (observer) => watchLeaderboard(client, { scope, rowLimit: 30 }, observer),
     ([{ playerId, points, streak }]) => {
       leaders.push({ playerId, points, streak });
       scoring ??= scoreTestBattle(db, { generation: 'BURST', matches: [pair] });

@@ -114,7 +114,7 @@ test('creating and inviting', async ({ page }) => {
   await getButton(page, '取消對戰').click();
   await captureState(page, 'room-cancel');
   await getButton(page.getByRole('dialog'), '取消對戰').click();
-  await expect(getText(page, '房主取消了對戰。')).toBeVisible();
+  await expect(getText(page, '這場對戰取消了')).toBeVisible();
 });
 
 test('my battles', async ({ page }) => {

@@ -10,7 +10,7 @@ export function waitForData(watch, isExpected = () => true) {
         unsubscribe();
         resolve(data);
       },
-      onDisconnect() {},
+      onCachedSnapshot() {},
       onError: reject,
     });
   });

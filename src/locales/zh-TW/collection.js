@@ -2,9 +2,10 @@ export const collection = {
   title: '收藏',
   summary: '{{topCount}} 顆陀螺・{{generationCount}} 個世代',
   emptySummary: '還沒有陀螺',
+  notLoaded: '尚未載入',
   add: '新增陀螺',
   emptyTitle: '新增你的第一顆陀螺',
-  emptyMessage: '拍照、記下零件，再釘選三顆出戰。',
+  emptyMessage: '拍照、記下零件，再釘選三顆最愛。',
   allTops: '全部收藏',
   newestFirst: '最新加入',
   search: '搜尋名稱或零件',
@@ -34,7 +35,7 @@ export const pins = {
   replace: '換掉',
   replaceLabel: '換掉 {{name}}',
   reorder: '調整順序',
-  reorderMessage: '這也是你 3 對 3 的出戰順序。',
+  reorderMessage: '玩家頁面會依這個順序顯示，也可以當作 3 對 3 的出戰順序。',
   moveEarlier: '把 {{name}} 往前移',
   moveLater: '把 {{name}} 往後移',
 };
@@ -65,10 +66,10 @@ export const top = {
 };
 
 export const refusedEdits = {
-  toast: '有一項收藏變更沒有同步',
-  notice: '{{editCount}} 項變更沒有同步',
+  toast: '有一項收藏變更同步失敗',
+  notice: '{{editCount}} 項變更同步失敗',
   review: '查看',
-  title: '沒有同步的變更',
+  title: '同步失敗的變更',
   message: '內容還在手機上，可以重試或捨棄。',
   types: {
     CREATE: '新增「{{name}}」',
@@ -84,6 +85,6 @@ export const photo = {
   camera: '拍照',
   library: '從相簿選擇',
   remove: '移除照片',
-  deniedTitles: { CAMERA_DENIED: '尬陀還不能使用相機', LIBRARY_DENIED: '尬陀還不能讀取相簿' },
-  deniedMessage: '到系統設定開啟權限，就能加入照片。',
+  deniedTitle: '尬陀還不能使用相機',
+  deniedMessage: '到系統設定開啟權限就能拍照，也可以改從相簿選擇。',
 };

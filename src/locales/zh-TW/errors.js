@@ -6,7 +6,7 @@ export const errors = {
   PERMISSION_DENIED: '伺服器沒有接受這個動作',
   POSITION_UNAVAILABLE: '找不到你的位置，請到空曠處再試一次',
   CAMERA_DENIED: '請到系統設定允許尬陀使用相機',
-  LIBRARY_DENIED: '請到系統設定允許尬陀讀取相簿',
+  TOP_NOT_SYNCED: '要釘選的陀螺還沒同步，請先重試那一顆',
   TOP_DELETED: '這顆陀螺已經不在收藏裡',
   UNKNOWN: '發生預期外的錯誤，請再試一次',
 

@@ -8,6 +8,7 @@ export const nearby = {
   modeLabel: '顯示方式',
   modes: { RADAR: '雷達', MAP: '地圖' },
   north: '北',
+  ringLabel: '{{kilometers}} km',
   directions: ['北方', '東北方', '東方', '東南方', '南方', '西南方', '西方', '西北方'],
   buckets: { UNDER_1_KM: '1 km 內', FROM_1_TO_3_KM: '1–3 km', FROM_3_TO_5_KM: '3–5 km' },
   lists: { venues: '場地 {{itemCount}}', players: '玩家 {{itemCount}}' },
@@ -39,7 +40,7 @@ export const nearbyMap = {
   useRadar: '改用雷達',
   normalReviews: '{{reviewCount}} 人回報正常',
   approximatePosition: '地圖上是大概位置',
-  freeSeats: '還有 {{seatCount}} 個名額',
+  freeSlots: '還有 {{slotCount}} 個名額',
   full: '已額滿',
 };
 

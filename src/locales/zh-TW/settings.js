@@ -16,7 +16,7 @@ export const countyChange = {
   lockedUntil: '{{nextChangeTime}} 起可再次變更',
   confirmTitle: '改到{{county}}？',
   confirmMessage:
-    '你會馬上改列在{{county}}的排行，而且一個月內不能再變更，要等到 {{nextChangeDate}}。',
+    '變更後會立即改列入{{county}}排行，而且一個月內不能再變更，{{nextChangeDate}}才會解鎖。',
   confirm: '確定變更',
   changed: '已改到{{county}}',
 };

@@ -17,7 +17,7 @@ export const venueReviews = {
   optionLabel: '{{verdict}}，{{reviewCount}} 人回報',
   saved: '謝謝你的回報',
   notExistTitle: '確定這個場地不存在？',
-  notExistMessage: '夠多玩家這樣回報後，場地會被下架。如果只是沒找到，請選「找不到」。',
+  notExistMessage: '回報人數達到門檻後，場地會被下架。如果只是沒找到，請選「找不到」。',
   notExistConfirm: '回報不存在',
 };
 
@@ -54,7 +54,7 @@ export const addVenue = {
   pinNote: '圖釘距離你 {{distance}}',
   mapUnavailable: '地圖暫時無法載入，你還是可以用目前位置新增。',
   approximateLocation: '目前只有大概位置，請開啟精確位置或改在地圖上選',
-  publicWarning: '位置會精確地公開，請不要新增住家。',
+  publicWarning: '確切位置會公開，請不要新增住家。',
   photo: '照片',
   optional: '選填',
   submit: '建立場地',

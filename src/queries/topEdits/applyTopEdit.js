@@ -7,27 +7,27 @@
  * CREATE and UPDATE have `newPhotoKey` when a local photo must be uploaded first.
  */
 
-function applyPins(tops, topIds, marks) {
+function applyPins(tops, topIds, extraFields) {
   return tops.map((top) => {
     const pinned = topIds.includes(top.id);
     const pinIndex = pinned ? topIds.indexOf(top.id) : null;
-    return pinIndex === top.pinIndex ? top : { ...top, pinned, pinIndex, ...marks };
+    return pinIndex === top.pinIndex ? top : { ...top, pinned, pinIndex, ...extraFields };
   });
 }
 
-/** Returns `tops` after `edit`, with `marks` added to each changed top. Others keep their identity. */
-export function applyTopEdit(tops, edit, marks = {}) {
+/** Returns `tops` after `edit`, with `extraFields` added to each changed top. Others keep their identity. */
+export function applyTopEdit(tops, edit, extraFields = {}) {
   switch (edit.type) {
     case 'CREATE':
-      return [{ ...edit.top, ...marks }, ...tops.filter((top) => top.id !== edit.topId)];
+      return [{ ...edit.top, ...extraFields }, ...tops.filter((top) => top.id !== edit.topId)];
     case 'UPDATE':
       return tops.map((top) =>
-        top.id === edit.topId ? { ...top, ...edit.changes, ...marks } : top,
+        top.id === edit.topId ? { ...top, ...edit.changes, ...extraFields } : top,
       );
     case 'DELETE':
       return tops.filter((top) => top.id !== edit.topId);
     case 'PIN':
-      return applyPins(tops, edit.topIds, marks);
+      return applyPins(tops, edit.topIds, extraFields);
     default:
       throw new Error(`Unknown edit.type ${edit.type}`);
   }
@@ -36,8 +36,8 @@ export function applyTopEdit(tops, edit, marks = {}) {
 /** Returns what the player sees: `tops` with every queued edit applied and marked as pending. */
 export function applyPendingEdits(tops, edits) {
   return edits.reduce((currentTops, edit) => {
-    const photoMark = edit.newPhotoKey && { localPhotoKey: edit.newPhotoKey };
-    return applyTopEdit(currentTops, edit, { isPending: true, ...photoMark });
+    const photoFields = edit.newPhotoKey && { localPhotoKey: edit.newPhotoKey };
+    return applyTopEdit(currentTops, edit, { isPending: true, ...photoFields });
   }, tops);
 }
 

@@ -25,7 +25,7 @@ function getPhotoKeys({ edits, refusedEdits }) {
 export function createEditQueue({ playerId, sendEdit, removePhoto, onError }) {
   const storageKey = `gatuo.topEdits.v1.${playerId}`;
   const store = createStore(() => ({ edits: [], refusedEdits: [] }));
-  const loading = AsyncStorage.getItem(storageKey).then((json) => {
+  const loadPromise = AsyncStorage.getItem(storageKey).then((json) => {
     if (json) store.setState(JSON.parse(json));
   });
   let isRunning = false;
@@ -34,7 +34,7 @@ export function createEditQueue({ playerId, sendEdit, removePhoto, onError }) {
   let retryDelayMs = RETRY_DELAY_MS;
 
   async function updateState(getChanges) {
-    await loading;
+    await loadPromise;
     const previousPhotoKeys = getPhotoKeys(store.getState());
     store.setState(getChanges);
     const state = store.getState();
@@ -82,7 +82,7 @@ export function createEditQueue({ playerId, sendEdit, removePhoto, onError }) {
   }
 
   async function sendEdits() {
-    await loading;
+    await loadPromise;
     if (isSending) return;
     clearTimeout(retryTimer);
     isSending = true;
@@ -100,12 +100,26 @@ export function createEditQueue({ playerId, sendEdit, removePhoto, onError }) {
   return {
     store,
 
-    /** Resolves once `edit` is stored. An `edit` with the id of a refused one retries it. */
+    /** Resolves once `edit` is stored. */
     async enqueue(edit) {
-      await updateState(({ edits, refusedEdits }) => ({
-        edits: [...excludeEdit(edits, edit), edit],
-        refusedEdits: excludeEdit(refusedEdits, edit),
-      }));
+      await updateState(({ edits }) => ({ edits: [...edits, edit] }));
+      sendEdits();
+    },
+
+    /** Queues the changes of the refused `edit` that no newer queued edit replaces. */
+    async retryRefusedEdit(edit) {
+      await updateState(({ edits, refusedEdits }) => {
+        const otherEdits = excludeEdit(edits, edit);
+        const remainingEdit = otherEdits.reduce(
+          (currentEdit, otherEdit) =>
+            currentEdit && removeSupersededChanges(currentEdit, otherEdit),
+          edit,
+        );
+        return {
+          edits: remainingEdit ? [...otherEdits, remainingEdit] : otherEdits,
+          refusedEdits: excludeEdit(refusedEdits, edit),
+        };
+      });
       sendEdits();
     },
 

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { fetchAllTops } from '../../api/topsApi';
 import { i18n } from '../../locales';
+import { AppError, ClientReason } from '../../lib/errors';
 import { getErrorMessage } from '../../lib/getErrorMessage';
 import { showToast } from '../../store/toastStore';
 import { handleRequestError } from '../handleRequestError';
@@ -9,6 +10,16 @@ import { queryKeys } from '../queryKeys';
 import { applyTopEdit } from './applyTopEdit';
 import { createEditQueue } from './createEditQueue';
 import { sendTopEdit } from './sendTopEdit';
+
+/** The server would omit a top whose CREATE it refused, and the pin would be lost without a message. */
+function assertTopsSynced(topIds, { refusedEdits }) {
+  const refusedEdit = refusedEdits.find(
+    ({ type, topId }) => type === 'CREATE' && topIds.includes(topId),
+  );
+  if (refusedEdit) {
+    throw new AppError(ClientReason.TOP_NOT_SYNCED, `tops/${refusedEdit.topId} was refused`);
+  }
+}
 
 /**
  * Connects the edit queue to the server and to the cached collection. An account has one device,
@@ -28,6 +39,7 @@ export function createTopSync({ services, queryClient, session: { playerId, sess
     playerId,
     sendEdit: (edit) =>
       runExclusively(async () => {
+        if (edit.type === 'PIN') assertTopsSynced(edit.topIds, queue.store.getState());
         await sendTopEdit(services, sessionId, edit);
         applyToCache(edit);
       }),

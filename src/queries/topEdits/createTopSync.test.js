@@ -4,7 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { createFakeMediaStore } from '../../../dev/fakeMediaStore';
 import { fetchSession } from '../../api/sessionApi';
-import { createTop, deleteTop } from '../../api/topsApi';
+import { createTop, deleteTop, setPinnedTops, updateTop } from '../../api/topsApi';
 import { AppError, ClientReason } from '../../lib/errors';
 import { storeSession } from '../../store/sessionStore';
 import { RETRY_DELAY_MS } from './createEditQueue';
@@ -85,6 +85,31 @@ test('a refused upload keeps its edit with the reason', async () => {
   await sendEdits(queue, [PHOTO_EDIT], 100);
   expect(queue.store.getState().refusedEdits).toEqual([
     { ...PHOTO_EDIT, reason: Reason.RATE_LIMITED },
+  ]);
+});
+
+test('a pin of a top whose creation was refused is kept for a retry', async () => {
+  const { queue } = createQueue(createMediaStore({ refusalReason: Reason.RATE_LIMITED }));
+  const pinEdit = { id: 'edit-3', type: 'PIN', topIds: ['top-1'] };
+  await sendEdits(queue, [PHOTO_EDIT, pinEdit], 100);
+  expect(setPinnedTops).not.toHaveBeenCalled();
+  expect(queue.store.getState().refusedEdits).toContainEqual({
+    ...pinEdit,
+    reason: ClientReason.TOP_NOT_SYNCED,
+  });
+});
+
+test('a retried edit does not overwrite a newer edit that is still queued', async () => {
+  const update = { type: 'UPDATE', topId: 'top-1' };
+  const olderEdit = { ...update, id: 'a', createdAt: 1, changes: { name: '舊', partsText: '舊' } };
+  const newerEdit = { ...update, id: 'b', createdAt: 2, changes: { partsText: '新' } };
+  const { queue } = createQueue();
+  await queue.enqueue(newerEdit);
+  await queue.retryRefusedEdit(olderEdit);
+  await sendEdits(queue, []);
+  expect(updateTop.mock.calls.map(([, , changes]) => changes)).toEqual([
+    { partsText: '新' },
+    { name: '舊' },
   ]);
 });
 

@@ -41,7 +41,7 @@ export function AddVenueScreen({ navigation }) {
   const [venueId] = useState(randomUUID);
   const center = useNearby({ isEnabled: false }).data?.center;
   const isPrecise = useLocationAccess().data?.isPrecise;
-  const createVenue = useCreateVenue();
+  const createVenueMutation = useCreateVenue();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(venueFormSchema),
     defaultValues: DEFAULT_VALUES,
@@ -62,7 +62,7 @@ export function AddVenueScreen({ navigation }) {
     return handleSubmit(({ name }) => {
       if (positionErrorKey) return;
       const { pinPosition } = position.value;
-      createVenue.mutate(
+      createVenueMutation.mutate(
         { venueId, name, pinPosition, photo: photo.value, shouldAllowDuplicate },
         { onSuccess: handleResult },
       );
@@ -70,7 +70,7 @@ export function AddVenueScreen({ navigation }) {
   }
 
   function openDuplicate(duplicateId) {
-    createVenue.reset();
+    createVenueMutation.reset();
     navigation.navigate('Venue', { venueId: duplicateId }, { pop: true });
   }
 
@@ -78,7 +78,7 @@ export function AddVenueScreen({ navigation }) {
     <Screen header={<ScreenHeader title={t('addVenue.title')} />}>
       <Form
         submitLabel={t('addVenue.submit')}
-        isSubmitting={createVenue.isPending}
+        isSubmitting={createVenueMutation.isPending}
         errorMessage={formState.isSubmitted && positionErrorKey && t(positionErrorKey)}
         onSubmit={() => submitVenue(false)}
       >
@@ -99,12 +99,12 @@ export function AddVenueScreen({ navigation }) {
           <VenuePhotoField photo={photo.value} onChange={photo.onChange} />
         </Field>
       </Form>
-      {createVenue.data?.duplicates && (
+      {createVenueMutation.data?.duplicates && (
         <DuplicateVenueSheet
-          duplicates={createVenue.data.duplicates}
+          duplicates={createVenueMutation.data.duplicates}
           onOpenVenue={openDuplicate}
           onConfirm={() => submitVenue(true)}
-          onClose={createVenue.reset}
+          onClose={createVenueMutation.reset}
         />
       )}
       {leaveSheet}

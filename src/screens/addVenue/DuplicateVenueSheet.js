@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { VenueMarker } from '../../components/VenueMarker';
-import { formatDistance } from '../../lib/formatDistance';
+import { formatVenueDistance } from '../../lib/formatDistance';
 
 export function DuplicateVenueSheet({ duplicates, onOpenVenue, onConfirm, onClose }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function DuplicateVenueSheet({ duplicates, onOpenVenue, onConfirm, onClos
             key={venue.id}
             leading={<VenueMarker />}
             title={venue.name}
-            subtitle={t('venue.distance', { distance: formatDistance(venue.distanceMeters) })}
+            subtitle={formatVenueDistance(venue)}
             trailing={
               <Button
                 isCompact

@@ -54,7 +54,8 @@ export function PositionField({ center, value, onChange }) {
 
   return (
     <>
-      <Field label={t('addVenue.position')} hint={getHint()}>
+      <NoticeBar isRounded icon="warning" message={t('addVenue.publicWarning')} />
+      <Field label={t('addVenue.position')} note={getHint()}>
         {isMapAvailable ? (
           <SegmentedControl
             label={t('addVenue.position')}
@@ -77,7 +78,6 @@ export function PositionField({ center, value, onChange }) {
           />
         )}
       </Field>
-      <NoticeBar isRounded icon="warning" message={t('addVenue.publicWarning')} />
     </>
   );
 }

@@ -9,23 +9,14 @@ import { Caption, Text } from '../../components/Text';
 import { joinDetails } from '../../lib/joinDetails';
 import { colors, layout, spacing } from '../../theme';
 
-/** A battle in a list. It opens the room of `battleId`, unless `onPress` replaces that. */
-export function BattleCard({
-  battleId,
-  generation,
-  title,
-  status,
-  statusColor,
-  leading,
-  details,
-  onPress,
-}) {
+/** A battle in a list. It opens the room of `battleId`. */
+export function BattleCard({ battleId, generation, title, status, statusColor, leading, details }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card
       label={joinDetails(title, t(`generations.${generation}`), status, details)}
-      onPress={onPress ?? (() => navigation.push('Battle', { battleId }))}
+      onPress={() => navigation.push('Battle', { battleId })}
       style={styles.card}
     >
       <View style={layout.row}>

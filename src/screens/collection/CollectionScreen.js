@@ -40,7 +40,7 @@ export function CollectionScreen({ navigation }) {
   }
 
   function getSubtitle() {
-    if (!tops) return t('common.loading');
+    if (!tops) return t(ownTops.isFetching ? 'common.loading' : 'collection.notLoaded');
     if (!isOnline && pendingEditCount > 0)
       return t('collection.pendingEdits', { editCount: pendingEditCount });
     if (tops.length === 0) return t('collection.emptySummary');

@@ -63,7 +63,6 @@ export function RefusedEditsNotice({ edits }) {
     <>
       <NoticeBar
         icon="warning"
-        color={colors.danger}
         message={t('refusedEdits.notice', { editCount: edits.length })}
         action={{ label: t('refusedEdits.review'), onPress: sheet.open }}
       />

@@ -39,7 +39,7 @@ export function TopFormScreen({ navigation, route }) {
   const { field: generation } = useController({ control, name: 'generation' });
   const { allowLeave, leaveSheet } = useLeaveGuard(formState.isDirty);
 
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (values) => (top ? updateTop(top, values) : createTop(newTopId, values)),
     onSuccess: () => {
       allowLeave();
@@ -51,8 +51,8 @@ export function TopFormScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title={t(top ? 'top.editTitle' : 'top.addTitle')} />}>
       <Form
         submitLabel={t('common.save')}
-        isSubmitting={save.isPending || save.isSuccess}
-        onSubmit={handleSubmit((values) => save.mutate(values))}
+        isSubmitting={saveMutation.isPending || saveMutation.isSuccess}
+        onSubmit={handleSubmit((values) => saveMutation.mutate(values))}
       >
         <Card bracketColor={generationColors[generation.value]} style={styles.photoCard}>
           <TopImage

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Caption, Text } from '../../components/Text';
 import { formatDirection } from '../../lib/formatDistance';
-import { DETAIL_SEPARATOR } from '../../lib/joinDetails';
+import { DETAIL_SEPARATOR, joinDetails } from '../../lib/joinDetails';
 import { colors, generationColors } from '../../theme';
 import { NearbyItemIcon } from './NearbyItemIcon';
 import {
@@ -29,9 +29,11 @@ function ItemStatus({ item }) {
 }
 
 export function NearbyRow({ item, onPress }) {
+  const { t } = useTranslation();
+  const generationNames = item.generations?.map((generation) => t(`generations.${generation}`));
   return (
     <ListRow
-      label={formatItemLabel(item)}
+      label={joinDetails(formatItemLabel(item), ...(generationNames ?? []))}
       leading={<NearbyItemIcon item={item} />}
       title={item.kind === 'PLAYER' ? item.nickname : item.name}
       subtitle={

@@ -45,6 +45,7 @@ function NearbySearch({ isPrecise }) {
   const header = (
     <TabHeader title={t('nearby.title')} subtitle={getSubtitle()}>
       <SegmentedControl
+        isCompact
         label={t('nearby.modeLabel')}
         options={[
           { value: 'RADAR', icon: 'radar', label: t('nearby.modes.RADAR') },

@@ -2,6 +2,7 @@ import { getDistanceBucket } from '@gatuo/functions/domain';
 
 import { formatDirection, formatDistance } from '../../lib/formatDistance';
 import { formatStartTime } from '../../lib/formatTime';
+import { getPlayerColor } from '../../lib/getPlayerColor';
 import { i18n } from '../../locales';
 import { colors, generationColors } from '../../theme';
 
@@ -11,7 +12,7 @@ function createPlayerItem(player, generation) {
     kind: 'PLAYER',
     key: `player:${player.id}`,
     position: { lat: player.fuzzLat, lng: player.fuzzLng },
-    color: generationColors[generation ?? player.generations[0]] ?? colors.foregroundSecondary,
+    color: generationColors[generation] ?? getPlayerColor(player),
   };
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { PinnedTops } from '../../components/PinnedTops';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
@@ -12,11 +13,22 @@ import { Touchable } from '../../components/Touchable';
 import { getPinnedTops } from '../../lib/tops';
 import { useOwnTops } from '../../queries/useOwnTops';
 import { PREVIEW_TOP_COUNT, useCollectionPreview } from '../../queries/usePlayer';
-import { colors, layout, radius } from '../../theme';
+import { colors, layout, radius, spacing } from '../../theme';
 
-function PreviewContent({ pinnedTops, newestTops, onOpenTop }) {
+function PreviewContent({ pinnedTops, newestTops, onOpenTop, onAddTop }) {
   const { t } = useTranslation();
-  if (newestTops.length === 0) return <Caption>{t('player.noTops')}</Caption>;
+  if (newestTops.length === 0) {
+    return onAddTop ? (
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('collection.emptyTitle')}
+        onPress={onAddTop}
+      />
+    ) : (
+      <Caption>{t('player.noTops')}</Caption>
+    );
+  }
   return (
     <View style={layout.stack}>
       {pinnedTops.length > 0 ? (
@@ -24,6 +36,7 @@ function PreviewContent({ pinnedTops, newestTops, onOpenTop }) {
       ) : (
         <Caption>{t('player.noPins')}</Caption>
       )}
+      <Caption style={styles.newestLabel}>{t('collection.newestFirst')}</Caption>
       <View style={layout.columns}>
         {Array.from({ length: PREVIEW_TOP_COUNT }, (_, topIndex) => {
           const top = newestTops[topIndex];
@@ -44,7 +57,7 @@ function PreviewContent({ pinnedTops, newestTops, onOpenTop }) {
   );
 }
 
-function PreviewSection({ query, preview, topCount, onOpenTop, onOpenCollection }) {
+function PreviewSection({ query, preview, topCount, onOpenTop, onAddTop, onOpenCollection }) {
   const { t } = useTranslation();
   const skeleton = (
     <Skeleton>
@@ -60,7 +73,7 @@ function PreviewSection({ query, preview, topCount, onOpenTop, onOpenCollection 
       style={layout.gutter}
     >
       {preview ? (
-        <PreviewContent {...preview} onOpenTop={onOpenTop} />
+        <PreviewContent {...preview} onOpenTop={onOpenTop} onAddTop={onAddTop} />
       ) : (
         <QueryState isInline query={query} skeleton={skeleton} />
       )}
@@ -79,6 +92,7 @@ export function OwnCollectionPreview() {
       preview={tops && { pinnedTops: getPinnedTops(tops), newestTops: tops }}
       topCount={tops?.length}
       onOpenTop={(top) => navigation.navigate('OwnTop', { topId: top.id })}
+      onAddTop={() => navigation.navigate('TopForm')}
       onOpenCollection={() => navigation.popTo('Home', { screen: 'Collection' })}
     />
   );
@@ -101,6 +115,7 @@ export function CollectionPreview({ player }) {
 }
 
 const styles = StyleSheet.create({
+  newestLabel: { marginTop: spacing.xs },
   thumbnail: {
     aspectRatio: 1,
     backgroundColor: colors.surface,

@@ -16,7 +16,9 @@ export function HeadToHeadCard({ opponent }) {
   function formatRecord() {
     if (hasFailed) return joinDetails(t('common.loadFailed'), t('common.retry'));
     if (!record) return '—';
-    return record.wins + record.losses > 0 ? t('stats.record', record) : t('player.noHeadToHead');
+    return record.wins + record.losses > 0
+      ? t('player.headToHeadRecord', record)
+      : t('player.noHeadToHead');
   }
 
   const retryProps = hasFailed && { label: formatRecord(), onPress: () => refetch() };

@@ -39,7 +39,7 @@ function Overview({ player, headerAction }) {
       {statsList && badges.data ? (
         <>
           <GenerationStats player={player} statsList={statsList} isOwn={isOwn} />
-          <BadgeSection player={player} statsList={statsList} earnedBadges={badges.data} />
+          <BadgeSection statsList={statsList} earnedBadges={badges.data} isOwn={isOwn} />
         </>
       ) : (
         <QueryState

@@ -13,7 +13,7 @@ export function ProfileHeader({ player, statsList, isOwn, action }) {
   const matchCount = statsList && t('player.matchCount', { matchCount: countMatches(statsList) });
   return (
     <View style={styles.header}>
-      <Avatar hasGlow player={player} size={60} color={isOwn ? colors.accent : undefined} />
+      <Avatar hasGlow player={player} size={60} isOwn={isOwn} />
       <View style={layout.fill}>
         <Text role="heading" variant="subtitle">
           {player.nickname}

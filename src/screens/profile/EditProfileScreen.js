@@ -15,7 +15,7 @@ import { NicknameField, showNicknameRefusal } from './NicknameField';
 export function EditProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { nickname, avatarKey } = route.params.player;
-  const updateProfile = useUpdateProfile();
+  const updateProfileMutation = useUpdateProfile();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(profileEditSchema),
     defaultValues: { nickname, photo: avatarKey && { key: avatarKey } },
@@ -29,7 +29,7 @@ export function EditProfileScreen({ navigation, route }) {
   }
 
   function saveProfile(profile) {
-    updateProfile.mutate(profile, {
+    updateProfileMutation.mutate(profile, {
       onSuccess: handleSuccess,
       onError: (error) => showNicknameRefusal(error, setError),
     });
@@ -39,7 +39,7 @@ export function EditProfileScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title={t('settings.profile')} />}>
       <Form
         submitLabel={t('common.save')}
-        isSubmitting={updateProfile.isPending}
+        isSubmitting={updateProfileMutation.isPending}
         onSubmit={handleSubmit(saveProfile)}
       >
         <AvatarField control={control} />

@@ -21,7 +21,7 @@ import { NicknameField, showNicknameRefusal } from './NicknameField';
 
 function ProfileSetupForm() {
   const { t } = useTranslation();
-  const createProfile = useCreateProfile();
+  const createProfileMutation = useCreateProfile();
   const { control, handleSubmit, setError } = useForm({
     resolver: yupResolver(profileSchema),
     defaultValues: { nickname: '', photo: null },
@@ -29,13 +29,15 @@ function ProfileSetupForm() {
   const county = useController({ control, name: 'county' });
 
   function saveProfile(profile) {
-    createProfile.mutate(profile, { onError: (error) => showNicknameRefusal(error, setError) });
+    createProfileMutation.mutate(profile, {
+      onError: (error) => showNicknameRefusal(error, setError),
+    });
   }
 
   return (
     <Form
       submitLabel={t('profile.submit')}
-      isSubmitting={createProfile.isPending}
+      isSubmitting={createProfileMutation.isPending}
       // The county grid is long, so its error is shown by the button, which is always visible.
       errorMessage={
         county.fieldState.error && t('validation.selection', { label: t('profile.county') })
@@ -58,7 +60,7 @@ function ProfileSetupForm() {
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const ownPlayer = useOwnPlayer();
-  const signOut = useSignOut();
+  const signOutMutation = useSignOut();
   const needsProfile = ownPlayer.data === null;
 
   const header = (
@@ -70,8 +72,8 @@ export function ProfileSetupScreen() {
           icon="signOut"
           label={t('profile.switchAccount')}
           color={colors.foregroundSecondary}
-          isDisabled={signOut.isPending}
-          onPress={() => signOut.mutate()}
+          isDisabled={signOutMutation.isPending}
+          onPress={() => signOutMutation.mutate()}
         />
       }
     />

@@ -10,11 +10,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { FindBattleButton } from '../../components/FindBattleButton';
 import { NextPageState } from '../../components/NextPageState';
 import { QueryState } from '../../components/QueryState';
-import { ListSkeleton } from '../../components/Skeleton';
 import { Caption } from '../../components/Text';
 import { useSession } from '../../queries/SessionContext';
 import { useLeaderboard } from '../../queries/useLeaderboard';
 import { applyOpacity, colors, medalColors, spacing } from '../../theme';
+import { LeaderboardSkeleton } from './LeaderboardSkeleton';
 import { OwnRankRow } from './OwnRankRow';
 import { Podium } from './Podium';
 import { RankRow } from './RankRow';
@@ -23,27 +23,27 @@ import { createRankItems } from './rankRows';
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 95, minimumViewTime: 0 };
 const OWN_ROW_CLEARANCE = 96;
 
-function EmptyLeaderboard({ board }) {
+function EmptyLeaderboard({ scope }) {
   const { t } = useTranslation();
-  const area = t(board.county ? `counties.${board.county}` : 'ranks.national');
+  const area = t(scope.county ? `counties.${scope.county}` : 'ranks.national');
   return (
     <EmptyState
       icon="crown"
       color={medalColors.gold}
       title={t('ranks.emptyTitle')}
-      message={t('ranks.emptyMessage', { area, generation: t(`generations.${board.generation}`) })}
+      message={t('ranks.emptyMessage', { area, generation: t(`generations.${scope.generation}`) })}
     >
       <FindBattleButton />
     </EmptyState>
   );
 }
 
-/** `isOwnBoard` says that the signed-in player competes on `board`. */
-export function Leaderboard({ board, isOwnBoard }) {
+/** `isOwnLeaderboard` says that the signed-in player competes on `scope`. */
+export function Leaderboard({ scope, isOwnLeaderboard }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { playerId } = useSession();
-  const leaderboard = useLeaderboard(board, { isPersisted: isOwnBoard });
+  const leaderboard = useLeaderboard(scope, { isPersisted: isOwnLeaderboard });
   const rows = leaderboard.data;
   const items = useMemo(() => createRankItems(rows ?? []), [rows]);
 
@@ -76,11 +76,8 @@ export function Leaderboard({ board, isOwnBoard }) {
     [openPlayer, playerId],
   );
 
-  if (!rows)
-    return (
-      <QueryState query={leaderboard} skeleton={<ListSkeleton heroHeight={210} rowCount={6} />} />
-    );
-  if (rows.length === 0) return <EmptyLeaderboard board={board} />;
+  if (!rows) return <QueryState query={leaderboard} skeleton={<LeaderboardSkeleton />} />;
+  if (rows.length === 0) return <EmptyLeaderboard scope={scope} />;
   return (
     <>
       <CachedDataNotice updatedAt={leaderboard.dataUpdatedAt} />
@@ -106,13 +103,13 @@ export function Leaderboard({ board, isOwnBoard }) {
           )
         }
       />
-      {isOwnBoard && !isOwnRowVisible && (
+      {isOwnLeaderboard && !isOwnRowVisible && (
         <LinearGradient
           colors={[applyOpacity(colors.background, 0), colors.background]}
           locations={[0, 0.4]}
           style={styles.ownRow}
         >
-          <OwnRankRow board={board} rows={rows} playerId={playerId} onPress={openPlayer} />
+          <OwnRankRow scope={scope} rows={rows} playerId={playerId} onPress={openPlayer} />
         </LinearGradient>
       )}
     </>

@@ -9,12 +9,12 @@ import { spacing } from '../../theme';
 import { RankRow } from './RankRow';
 
 /** The signed-in player's row, with a rank that is counted when it is beyond the loaded `rows`. */
-export function OwnRankRow({ board, rows, playerId, onPress }) {
+export function OwnRankRow({ scope, rows, playerId, onPress }) {
   const { t } = useTranslation();
   const statsList = usePlayerStats(playerId).data;
-  const stats = statsList?.find(({ generation }) => generation === board.generation);
+  const stats = statsList?.find(({ generation }) => generation === scope.generation);
   const rowIndex = rows.findIndex((row) => row.playerId === playerId);
-  const countedRank = useRank(rowIndex === -1 ? stats : undefined, board.county);
+  const countedRank = useRank(rowIndex === -1 ? stats : undefined, scope.county);
 
   if (!statsList) return null;
   if (!stats) {
@@ -22,7 +22,7 @@ export function OwnRankRow({ board, rows, playerId, onPress }) {
       <Card style={styles.unranked}>
         <IconLine
           icon="trophy"
-          text={t('ranks.unranked', { generation: t(`generations.${board.generation}`) })}
+          text={t('ranks.unranked', { generation: t(`generations.${scope.generation}`) })}
         />
       </Card>
     );

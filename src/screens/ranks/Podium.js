@@ -7,12 +7,11 @@ import { Icon } from '../../components/Icon';
 import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatNumber, formatWinRate } from '../../lib/formatStats';
-import { joinDetails } from '../../lib/joinDetails';
 import { applyOpacity, colors, layout, medalColors, spacing } from '../../theme';
 import { formatRowLabel, formatRowName, getRowPlayer } from './rankRows';
 
 // In display order, left to right.
-const STEPS = [
+export const PODIUM_STEPS = [
   { rank: 2, color: medalColors.silver, height: 70, avatarSize: 52 },
   { rank: 1, color: medalColors.gold, height: 92, avatarSize: 64 },
   { rank: 3, color: medalColors.bronze, height: 56, avatarSize: 52 },
@@ -62,14 +61,18 @@ function PodiumStep({ step, row, isOwn, onPress }) {
       </Text>
       <Pedestal step={step}>
         <Text variant="subtitle">{formatNumber(row.points)}</Text>
-        <Text
-          variant="tag"
-          color={colors.foregroundSecondary}
-          align="center"
-          style={styles.details}
-        >
-          {joinDetails(rankLabel, formatWinRate(row))}
-        </Text>
+        <View style={styles.details}>
+          {[rankLabel, formatWinRate(row)].map((detail) => (
+            <Text
+              key={detail}
+              variant="tag"
+              color={colors.foregroundSecondary}
+              style={styles.detail}
+            >
+              {detail}
+            </Text>
+          ))}
+        </View>
       </Pedestal>
     </Touchable>
   );
@@ -78,7 +81,7 @@ function PodiumStep({ step, row, isOwn, onPress }) {
 export function Podium({ rows, ownPlayerId, onPress }) {
   return (
     <View style={styles.podium}>
-      {STEPS.map((step) => {
+      {PODIUM_STEPS.map((step) => {
         const row = rows[step.rank - 1];
         return (
           <PodiumStep
@@ -104,5 +107,13 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     borderTopWidth: 2,
   },
-  details: { fontWeight: '400' },
+  details: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  detail: { fontWeight: '400' },
 });

@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { Caption, Text } from '../../components/Text';
 import { formatNumber, formatWinRate } from '../../lib/formatStats';
+import { joinDetails } from '../../lib/joinDetails';
 import { colors, createTint, layout, radius, spacing } from '../../theme';
 import { formatRowLabel, formatRowName, getRowPlayer } from './rankRows';
 
@@ -14,7 +15,7 @@ export function RankRow({ row, rank, isOwn, note, onPress }) {
   const rankText = rank ? formatNumber(rank) : '—';
   return (
     <ListRow
-      label={formatRowLabel(row, rankText, isOwn)}
+      label={joinDetails(formatRowLabel(row, rankText, isOwn), note)}
       leading={
         <View style={layout.row}>
           <Text
@@ -25,7 +26,7 @@ export function RankRow({ row, rank, isOwn, note, onPress }) {
           >
             {rankText}
           </Text>
-          <Avatar player={getRowPlayer(row)} size={36} color={isOwn ? colors.accent : undefined} />
+          <Avatar player={getRowPlayer(row)} size={36} isOwn={isOwn} />
         </View>
       }
       title={formatRowName(row, isOwn)}

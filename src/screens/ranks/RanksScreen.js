@@ -7,30 +7,30 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { ListSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsConnected } from '../../hooks/useIsConnected';
+import { useAreListenersConnected } from '../../hooks/useAreListenersConnected';
 import { getMainGeneration } from '../../lib/getMainGeneration';
 import { useOwnPlayer } from '../../queries/usePlayer';
 import { Leaderboard } from './Leaderboard';
+import { LeaderboardSkeleton } from './LeaderboardSkeleton';
 
-/** The selection is in the route's params, so that other screens can open a particular board. */
+/** The selection is in the route's params, so that other screens can open a particular leaderboard. */
 export function RanksScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const isConnected = useIsConnected();
+  const isConnected = useAreListenersConnected();
   const countySheet = useDisclosure();
   const ownPlayer = useOwnPlayer();
   const player = ownPlayer.data;
 
   // Pressing the tab starts at the top again, so that opening it reads only the first page.
-  const [visitCount, countVisit] = useReducer((count) => count + 1, 0);
-  useEffect(() => navigation.addListener('tabPress', countVisit), [navigation]);
+  const [tabPressCount, incrementTabPressCount] = useReducer((count) => count + 1, 0);
+  useEffect(() => navigation.addListener('tabPress', incrementTabPressCount), [navigation]);
 
   if (!player) {
     return (
       <Screen header={<TabHeader title={t('ranks.title')} />}>
-        <QueryState query={ownPlayer} skeleton={<ListSkeleton heroHeight={210} />} />
+        <QueryState query={ownPlayer} skeleton={<LeaderboardSkeleton />} />
       </Screen>
     );
   }
@@ -40,7 +40,7 @@ export function RanksScreen({ navigation, route }) {
     county = player.county,
     generation = getMainGeneration(player),
   } = route.params ?? {};
-  const board = { generation, county: area === 'COUNTY' ? county : null };
+  const scope = { generation, county: area === 'COUNTY' ? county : null };
 
   function selectArea(selectedArea) {
     if (selectedArea === 'COUNTY' && area === 'COUNTY') countySheet.open();
@@ -59,6 +59,7 @@ export function RanksScreen({ navigation, route }) {
       isLive={isConnected}
     >
       <SegmentedControl
+        isCompact
         label={t('ranks.areaLabel')}
         options={[
           { value: 'NATIONAL', label: t('ranks.national') },
@@ -77,9 +78,9 @@ export function RanksScreen({ navigation, route }) {
         onChange={(selectedGeneration) => navigation.setParams({ generation: selectedGeneration })}
       />
       <Leaderboard
-        key={`${board.generation}:${board.county}:${visitCount}`}
-        board={board}
-        isOwnBoard={board.county === null || board.county === player.county}
+        key={`${scope.generation}:${scope.county}:${tabPressCount}`}
+        scope={scope}
+        isOwnLeaderboard={scope.county === null || scope.county === player.county}
       />
       {countySheet.isOpen && (
         <Sheet title={t('ranks.chooseCounty')} onClose={countySheet.close}>

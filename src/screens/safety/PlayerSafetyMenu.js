@@ -14,7 +14,7 @@ export function PlayerSafetyMenu({ player }) {
   const { t } = useTranslation();
   const [sheetName, setSheetName] = useState(null);
   const isBlocked = useIsBlocked(player.id);
-  const block = useBlockPlayer();
+  const blockMutation = useBlockPlayer();
   const closeSheet = () => setSheetName(null);
 
   return (
@@ -52,8 +52,8 @@ export function PlayerSafetyMenu({ player }) {
           title={t('blocking.blockTitle', { nickname: player.nickname })}
           message={t('blocking.blockMessage')}
           confirmLabel={t('blocking.block')}
-          isBusy={block.isPending}
-          onConfirm={() => block.mutate({ playerId: player.id }, { onSuccess: closeSheet })}
+          isBusy={blockMutation.isPending}
+          onConfirm={() => blockMutation.mutate({ playerId: player.id }, { onSuccess: closeSheet })}
           onClose={closeSheet}
         />
       )}

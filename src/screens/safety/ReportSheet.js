@@ -14,7 +14,7 @@ import { layout } from '../../theme';
 export function ReportSheet({ targetType, targetId, onClose }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState(null);
-  const report = useReportContent();
+  const reportMutation = useReportContent();
 
   function handleSuccess() {
     onClose();
@@ -40,9 +40,9 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       <Button
         label={t('reports.submit')}
         isDisabled={!reason}
-        isBusy={report.isPending}
+        isBusy={reportMutation.isPending}
         onPress={() =>
-          report.mutate({ targetType, targetId, reason }, { onSuccess: handleSuccess })
+          reportMutation.mutate({ targetType, targetId, reason }, { onSuccess: handleSuccess })
         }
       />
     </Sheet>

@@ -5,14 +5,14 @@ import { useUnblockPlayer } from '../../queries/useSafety';
 
 export function UnblockButton({ player, ...buttonProps }) {
   const { t } = useTranslation();
-  const unblock = useUnblockPlayer();
+  const unblockMutation = useUnblockPlayer();
   return (
     <Button
       variant="secondary"
       label={t('blocking.unblock')}
       accessibilityLabel={t('blocking.unblockLabel', { nickname: player.nickname })}
-      isBusy={unblock.isPending}
-      onPress={() => unblock.mutate({ playerId: player.id })}
+      isBusy={unblockMutation.isPending}
+      onPress={() => unblockMutation.mutate({ playerId: player.id })}
       {...buttonProps}
     />
   );

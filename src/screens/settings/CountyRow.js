@@ -14,7 +14,7 @@ import { showToast } from '../../store/toastStore';
 
 function CountyConfirmation({ county, nowMs, onClose }) {
   const { t } = useTranslation();
-  const changeCounty = useChangeCounty();
+  const changeCountyMutation = useChangeCounty();
   const texts = {
     county: t(`counties.${county}`),
     nextChangeDate: formatDate(getNextCountyChangeAt(nowMs)),
@@ -30,8 +30,8 @@ function CountyConfirmation({ county, nowMs, onClose }) {
       title={t('countyChange.confirmTitle', texts)}
       message={t('countyChange.confirmMessage', texts)}
       confirmLabel={t('countyChange.confirm')}
-      isBusy={changeCounty.isPending}
-      onConfirm={() => changeCounty.mutate({ county }, { onSuccess: handleSuccess })}
+      isBusy={changeCountyMutation.isPending}
+      onConfirm={() => changeCountyMutation.mutate({ county }, { onSuccess: handleSuccess })}
       onClose={onClose}
     />
   );
@@ -48,7 +48,7 @@ export function CountyRow({ player }) {
     ? t('countyChange.lockedUntil', { nextChangeTime: formatDateTime(nextChangeAt) })
     : undefined;
 
-  function explainLock() {
+  function showLockToast() {
     showToast({
       tone: 'warning',
       icon: 'lock',
@@ -70,7 +70,7 @@ export function CountyRow({ player }) {
         hint={lockText}
         value={t(`counties.${player.county}`)}
         isLocked={isLocked}
-        onPress={isLocked ? explainLock : picker.open}
+        onPress={isLocked ? showLockToast : picker.open}
       />
       {picker.isOpen && (
         <Sheet

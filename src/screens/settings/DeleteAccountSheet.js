@@ -15,15 +15,15 @@ const ICONS_BY_DELETED_DATA = {
 
 export function DeleteAccountSheet({ onClose }) {
   const { t } = useTranslation();
-  const deleteAccount = useDeleteAccount();
+  const deleteAccountMutation = useDeleteAccount();
   return (
     <ConfirmationSheet
       isDestructive
       title={t('accountDeletion.title')}
       message={t('accountDeletion.message')}
       confirmLabel={t('accountDeletion.confirm')}
-      isBusy={deleteAccount.isPending}
-      onConfirm={deleteAccount.mutate}
+      isBusy={deleteAccountMutation.isPending}
+      onConfirm={deleteAccountMutation.mutate}
       onClose={onClose}
     >
       <View style={layout.stack}>

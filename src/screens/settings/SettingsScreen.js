@@ -18,16 +18,16 @@ import { SignOutSheet } from './SignOutSheet';
 function DiscoverableRow() {
   const { t } = useTranslation();
   const account = useAccount().data;
-  const setDiscoverable = useSetDiscoverable();
+  const setDiscoverableMutation = useSetDiscoverable();
   // A privacy switch shows what the server has stored, and moves only when that changes.
   return (
     <SwitchRow
       icon="radar"
       title={t('settings.discoverable')}
-      hint={t(setDiscoverable.isPending ? 'settings.saving' : 'settings.discoverableHint')}
+      hint={t(setDiscoverableMutation.isPending ? 'settings.saving' : 'settings.discoverableHint')}
       isOn={account?.isDiscoverable ?? false}
-      isDisabled={!account || setDiscoverable.isPending}
-      onChange={(isDiscoverable) => setDiscoverable.mutate({ isDiscoverable })}
+      isDisabled={!account || setDiscoverableMutation.isPending}
+      onChange={(isDiscoverable) => setDiscoverableMutation.mutate({ isDiscoverable })}
     />
   );
 }

@@ -10,15 +10,15 @@ import { colors } from '../../theme';
 export function SignOutSheet({ onClose }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const signOut = useSignOut();
+  const signOutMutation = useSignOut();
   const editCount = usePendingEdits().length + useRefusedEdits().length;
   return (
     <ConfirmationSheet
       title={t('signOut.title')}
       message={t(isOnline ? 'signOut.message' : 'signOut.offlineMessage')}
       confirmLabel={t('signOut.action')}
-      isBusy={signOut.isPending}
-      onConfirm={signOut.mutate}
+      isBusy={signOutMutation.isPending}
+      onConfirm={signOutMutation.mutate}
       onClose={onClose}
     >
       {editCount > 0 && (

@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETED } from '@gatuo/functions/domain';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,9 @@ import { colors, layout, spacing } from '../../theme';
 import { LegalLinks } from '../legal/LegalLinks';
 import { SignInArtwork } from './SignInArtwork';
 import { Wordmark } from './Wordmark';
+
+const SUCCESS_NOTICE = { icon: 'check', color: colors.accent };
+const WARNING_NOTICE = { icon: 'device', color: colors.warning };
 
 export function SignInScreen() {
   const { t } = useTranslation();
@@ -46,7 +50,11 @@ export function SignInScreen() {
 
       <View style={styles.actions}>
         {signOutReason && (
-          <NoticeBar icon="device" message={t(`signIn.notices.${signOutReason}`)} isRounded />
+          <NoticeBar
+            isRounded
+            message={t(`signIn.notices.${signOutReason}`)}
+            {...(signOutReason === ACCOUNT_DELETED ? SUCCESS_NOTICE : WARNING_NOTICE)}
+          />
         )}
         <Button
           variant="light"

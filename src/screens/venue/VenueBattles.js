@@ -42,7 +42,7 @@ function VenueBattleCard({ battle, nowMs }) {
         </View>
       }
       details={joinDetails(
-        t('battle.seatCount', { participantCount: participants.length, maxPlayers }),
+        t('battle.participantCount', { participantCount: participants.length, maxPlayers }),
         host && t('battle.hostName', { nickname: host.nickname }),
       )}
     />

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { NoticeBar } from '../../components/NoticeBar';
 import { Caption, Text } from '../../components/Text';
 import { createDirectionsUrl } from '../../lib/createDirectionsUrl';
-import { formatDirection, formatDistance } from '../../lib/formatDistance';
+import { formatDirection, formatVenueDistance } from '../../lib/formatDistance';
 import { joinDetails } from '../../lib/joinDetails';
 import { useVenueLocation } from '../../queries/useVenue';
 import { showToast } from '../../store/toastStore';
@@ -25,10 +25,7 @@ export function VenueHeading({ venue }) {
           </Text>
           {location && (
             <Caption>
-              {joinDetails(
-                t('venue.distance', { distance: formatDistance(location.distanceMeters) }),
-                formatDirection(location.bearingDegrees),
-              )}
+              {joinDetails(formatVenueDistance(location), formatDirection(location.bearingDegrees))}
             </Caption>
           )}
         </View>

@@ -20,13 +20,13 @@ const VERDICT_STYLES = {
 export function VenueReviews({ venue }) {
   const { t } = useTranslation();
   const ownVerdict = useOwnVerdict(venue.id);
-  const review = useReviewVenue();
+  const reviewMutation = useReviewVenue();
   const notExistSheet = useDisclosure();
   const totalCount = VERDICTS.reduce((sum, verdict) => sum + venue.reviewCounts[verdict], 0);
 
   function submitReview(verdict) {
     notExistSheet.close();
-    review.mutate(
+    reviewMutation.mutate(
       { venueId: venue.id, verdict },
       { onSuccess: () => showToast({ title: t('venueReviews.saved') }) },
     );
@@ -53,7 +53,8 @@ export function VenueReviews({ venue }) {
           const { icon, color } = VERDICT_STYLES[verdict];
           const name = t(`venueReviews.verdicts.${verdict}`);
           const reviewCount = venue.reviewCounts[verdict];
-          const isSending = review.isPending && review.variables.verdict === verdict;
+          const isSending =
+            reviewMutation.isPending && reviewMutation.variables.verdict === verdict;
           return (
             <OptionTile
               key={verdict}
@@ -61,7 +62,7 @@ export function VenueReviews({ venue }) {
               accessibilityLabel={t('venueReviews.optionLabel', { verdict: name, reviewCount })}
               color={color}
               isSelected={verdict === ownVerdict}
-              isDisabled={review.isPending}
+              isDisabled={reviewMutation.isPending}
               onPress={() => selectVerdict(verdict)}
               style={styles.option}
             >

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { generationImages, rivalImages } from '../../../assets/artwork';
+import { rivalImages } from '../../../assets/artwork';
 import { Glow } from '../../../components/Glow';
 import { SpinningTop } from '../../../components/SpinningTop';
 import { useLoopProgress } from '../../../hooks/useLoopProgress';
@@ -22,10 +22,10 @@ function getSeparation(progress) {
   return Math.abs(Math.sin(progress * COLLISIONS_PER_ORBIT * Math.PI));
 }
 
-function OrbitingTop({ side, progress, impact, size, reach, ...topProps }) {
+function OrbitingTop({ side, progress, impact, size, maxGap, ...topProps }) {
   const orbitStyle = useAnimatedStyle(() => {
     const angle = SWING_RADIANS * Math.sin(progress.get() * 2 * Math.PI);
-    const gap = reach * getSeparation(progress.get()) * (1 - impact.get());
+    const gap = maxGap * getSeparation(progress.get()) * (1 - impact.get());
     const contactDistance = size * 0.45;
     return {
       transform: [
@@ -43,16 +43,16 @@ function OrbitingTop({ side, progress, impact, size, reach, ...topProps }) {
 
 /** Two tops that circle and collide. `impact` is a shared value that rises to 1 for a clash effect. */
 export function Arena({ generation, impact }) {
-  const window = useWindowDimensions();
-  const width = window.width - 2 * spacing.gutter;
-  const height = Math.min(204, window.height * 0.24);
+  const windowSize = useWindowDimensions();
+  const width = windowSize.width - 2 * spacing.gutter;
+  const height = Math.min(204, windowSize.height * 0.24);
   const progress = useLoopProgress(ORBIT_PERIOD_MS);
   const topProps = {
     progress,
     impact,
     size: height * 0.5,
-    reach: width * 0.15,
-    isSideView: generation === 'WOOD',
+    maxGap: width * 0.15,
+    generation,
   };
 
   const sparkStyle = useAnimatedStyle(() => {
@@ -67,7 +67,7 @@ export function Arena({ generation, impact }) {
     <View aria-hidden style={[layout.center, { width, height }]}>
       <Glow color={generationColors[generation]} opacity={0.22} />
       <ArenaFloor width={width} height={height} />
-      <OrbitingTop side={-1} image={generationImages[generation]} {...topProps} />
+      <OrbitingTop side={-1} {...topProps} />
       <OrbitingTop side={1} image={rivalImages[generation]} {...topProps} />
       <Animated.View style={[styles.centered, sparkStyle]}>
         <Glow color={colors.warning} opacity={0.55} />

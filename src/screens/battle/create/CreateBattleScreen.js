@@ -20,7 +20,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { VenueMarker } from '../../../components/VenueMarker';
 import { useNow } from '../../../hooks/useNow';
-import { formatDistance } from '../../../lib/formatDistance';
+import { formatVenueDistance } from '../../../lib/formatDistance';
 import { formatStartTime } from '../../../lib/formatTime';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { getMainGeneration } from '../../../lib/getMainGeneration';
@@ -48,8 +48,8 @@ export function CreateBattleScreen({ navigation, route }) {
   const nowMs = useNow(10 * SECOND_MS);
   const location = useVenueLocation(venue);
   const mainGeneration = getMainGeneration(useOwnPlayer().data);
-  const createBattle = useCreateBattle();
-  const invitePlayer = useInvitePlayer();
+  const createBattleMutation = useCreateBattle();
+  const invitePlayerMutation = useInvitePlayer();
 
   const [battleId] = useState(randomUUID);
   const [type, setType] = useState(route.params.type);
@@ -60,7 +60,7 @@ export function CreateBattleScreen({ navigation, route }) {
   const refusal = isScheduled && getStartTimeRefusal(startAt, nowMs);
 
   function openRoom(battle) {
-    if (inviteeId) invitePlayer.mutate({ battleId: battle.id, inviteeId });
+    if (inviteeId) invitePlayerMutation.mutate({ battleId: battle.id, inviteeId });
     navigation.replace('Battle', { battleId: battle.id });
   }
 
@@ -73,7 +73,7 @@ export function CreateBattleScreen({ navigation, route }) {
       maxPlayers,
       startAt: isScheduled ? startAt : null,
     };
-    createBattle.mutate(input, { onSuccess: openRoom });
+    createBattleMutation.mutate(input, { onSuccess: openRoom });
   }
 
   const { enterBattle, safetySheet } = useSafetyNote(submitBattle);
@@ -86,7 +86,7 @@ export function CreateBattleScreen({ navigation, route }) {
             ? t('createBattle.submitScheduled', { startTime: formatStartTime(startAt, nowMs) })
             : t('createBattle.submitInstant')
         }
-        isSubmitting={createBattle.isPending}
+        isSubmitting={createBattleMutation.isPending}
         isSubmitDisabled={Boolean(refusal)}
         errorMessage={refusal && getErrorMessage({ reason: refusal })}
         onSubmit={enterBattle}
@@ -95,9 +95,7 @@ export function CreateBattleScreen({ navigation, route }) {
           <ListRow
             leading={<VenueMarker />}
             title={venue.name}
-            subtitle={
-              location && t('venue.distance', { distance: formatDistance(location.distanceMeters) })
-            }
+            subtitle={location && formatVenueDistance(location)}
           />
         </Card>
         <SegmentedControl

@@ -8,10 +8,10 @@ import { colors } from '../../../theme';
 /** Invites `invitee` to the battle, and then shows their answer. */
 export function InviteButton({ battleId, invitee }) {
   const { t } = useTranslation();
-  const invitePlayer = useInvitePlayer();
+  const invitePlayerMutation = useInvitePlayer();
   const invitation = useSentInvitations(battleId).find(({ inviteeId }) => inviteeId === invitee.id);
   // Another participant's invitation is not readable, and makes this one succeed without effect.
-  const status = invitation?.status ?? (invitePlayer.isSuccess && 'PENDING');
+  const status = invitation?.status ?? (invitePlayerMutation.isSuccess && 'PENDING');
 
   if (status) {
     return (
@@ -27,8 +27,8 @@ export function InviteButton({ battleId, invitee }) {
       icon="invite"
       label={t('invitations.invite')}
       accessibilityLabel={t('invitations.inviteLabel', { nickname: invitee.nickname })}
-      isBusy={invitePlayer.isPending}
-      onPress={() => invitePlayer.mutate({ battleId, inviteeId: invitee.id })}
+      isBusy={invitePlayerMutation.isPending}
+      onPress={() => invitePlayerMutation.mutate({ battleId, inviteeId: invitee.id })}
     />
   );
 }

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
@@ -17,6 +19,7 @@ const MAX_CANDIDATE_COUNT = 30;
 /** Lists the nearest players for `battle`, with those who play its generation first. */
 export function InviteNearbySheet({ battle, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isLocationGranted = useLocationAccess().data?.isGranted === true;
   const nearby = useNearby({ isEnabled: isLocationGranted });
   const hasGeneration = (player) => player.generations.includes(battle.generation);
@@ -25,9 +28,17 @@ export function InviteNearbySheet({ battle, onClose }) {
     .sort((left, right) => hasGeneration(right) - hasGeneration(left))
     .slice(0, MAX_CANDIDATE_COUNT);
 
+  // That tab explains the permission and asks for it.
+  const openNearby = () => navigation.popTo('Home', { screen: 'Nearby' });
+
   function renderEmptyState() {
-    if (!isLocationGranted)
-      return <EmptyState isInline icon="locationOff" title={t('locationAccess.deniedTitle')} />;
+    if (!isLocationGranted) {
+      return (
+        <EmptyState isInline icon="locationOff" title={t('locationAccess.deniedTitle')}>
+          <Button icon="radar" label={t('invitations.openNearby')} onPress={openNearby} />
+        </EmptyState>
+      );
+    }
     if (!nearby.data)
       return <QueryState isInline query={nearby} skeleton={<ListSkeleton rowCount={3} />} />;
     return <EmptyState isInline icon="radar" title={t('invitations.noCandidates')} />;

@@ -3,17 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { Footer } from '../../../components/Footer';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { GenerationTag } from '../../../components/Tag';
-import { Caption } from '../../../components/Text';
 import { VenueMarker } from '../../../components/VenueMarker';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { formatDistance } from '../../../lib/formatDistance';
+import { formatVenueDistance } from '../../../lib/formatDistance';
 import { formatBattleTime } from '../../../lib/formatBattleTime';
+import { joinDetails } from '../../../lib/joinDetails';
 import { useSession } from '../../../queries/SessionContext';
 import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { useNearby } from '../../../queries/useNearby';
@@ -22,7 +23,7 @@ import { InviteButton } from './InviteButton';
 
 const MAX_VENUE_COUNT = 5;
 
-function InvitePlayerSheet({ invitee, venues, onChooseVenue, onClose }) {
+function InvitePlayerSheet({ invitee, venues, onChooseVenue, onAddVenue, onClose }) {
   const { t } = useTranslation();
   const { playerId } = useSession();
   const { activeBattles, nowMs } = useBattleTasks();
@@ -52,13 +53,23 @@ function InvitePlayerSheet({ invitee, venues, onChooseVenue, onClose }) {
           <ListRow
             key={venue.id}
             leading={<VenueMarker size={34} />}
+            label={joinDetails(venue.name, formatVenueDistance(venue))}
             title={venue.name}
-            subtitle={t('venue.distance', { distance: formatDistance(venue.distanceMeters) })}
+            subtitle={formatVenueDistance(venue)}
             trailing={<Icon name="forward" size={16} color={colors.foregroundTertiary} />}
             onPress={() => onChooseVenue(venue)}
           />
         ))}
-        {venues.length === 0 && <Caption>{t('invitations.noVenues')}</Caption>}
+        {venues.length === 0 && (
+          <EmptyState
+            isInline
+            icon="location"
+            color={colors.venue}
+            title={t('nearby.emptyAreaTitle')}
+          >
+            <Button icon="add" label={t('addVenue.title')} onPress={onAddVenue} />
+          </EmptyState>
+        )}
       </Section>
     </Sheet>
   );
@@ -77,6 +88,11 @@ export function InvitePlayerFooter({ invitee }) {
     navigation.navigate('CreateBattle', { venue, type: 'INSTANT', inviteeId: invitee.id });
   }
 
+  function addVenue() {
+    sheet.close();
+    navigation.navigate('AddVenue');
+  }
+
   if (!isNearby) return <Footer note={t('invitations.notNearby')} />;
   return (
     <Footer>
@@ -91,6 +107,7 @@ export function InvitePlayerFooter({ invitee }) {
           invitee={invitee}
           venues={nearbyResult.venues}
           onChooseVenue={createBattleAt}
+          onAddVenue={addVenue}
           onClose={sheet.close}
         />
       )}

@@ -52,7 +52,7 @@ function OwnBattleCard({ battle, nowMs }) {
       }
       details={joinDetails(
         formatStartTime(battle.startAt),
-        t('battle.seatCount', {
+        t('battle.participantCount', {
           participantCount: battle.participantIds.length,
           maxPlayers: battle.maxPlayers,
         }),
@@ -94,6 +94,9 @@ export function MyBattlesScreen() {
             {activeBattles.filter((battle) => !awaitingBattles.includes(battle)).map(renderBattle)}
           </CardSection>
           <CardSection title={t('myBattles.ended')}>{endedBattles.map(renderBattle)}</CardSection>
+          {!endedQuery.data && (
+            <QueryState isInline query={endedQuery} skeleton={<ListSkeleton rowCount={2} />} />
+          )}
         </ScrollView>
       );
     }

@@ -9,6 +9,16 @@ import { useBattleTasks } from '../../../queries/BattleTasksProvider';
 import { colors } from '../../../theme';
 import { useInvitationTitle } from './useInvitationTitle';
 
+// The list that already shows every task, the forms and the photo viewer.
+const ROUTES_WITHOUT_BANNER = [
+  'MyBattles',
+  'AddVenue',
+  'CreateBattle',
+  'EditProfile',
+  'TopForm',
+  'VenuePhotos',
+];
+
 function BattleNotice({ battleId, ...noticeProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,16 +40,16 @@ function InvitationNotice({ invitation }) {
   );
 }
 
-/** The most urgent result or invitation, on every screen that does not already show it. */
+/** The most urgent result or invitation, unless its own room is the current screen. */
 export function TaskBanner() {
   const { t } = useTranslation();
   const route = useRoute();
   const { awaitingBattles, invitations, nowMs } = useBattleTasks();
   // Offline neither can be answered, and the reconnecting bar needs the space.
-  if (!useIsOnline() || route.name === 'MyBattles') return null;
+  if (!useIsOnline() || ROUTES_WITHOUT_BANNER.includes(route.name)) return null;
 
-  const openBattleId = route.params?.battleId;
-  const battle = awaitingBattles.find(({ id }) => id !== openBattleId);
+  const currentBattleId = route.params?.battleId;
+  const battle = awaitingBattles.find(({ id }) => id !== currentBattleId);
   if (battle) {
     const message = joinDetails(
       t('myBattles.awaitingMe'),
@@ -49,6 +59,6 @@ export function TaskBanner() {
       <BattleNotice battleId={battle.id} icon="clock" color={colors.venue} message={message} />
     );
   }
-  const invitation = invitations.find(({ battleId }) => battleId !== openBattleId);
+  const invitation = invitations.find(({ battleId }) => battleId !== currentBattleId);
   return invitation ? <InvitationNotice invitation={invitation} /> : null;
 }

@@ -10,7 +10,7 @@ import { colors, layout } from '../../../theme';
 /** Disputes one of `matches`, which voids the whole battle. */
 export function DisputeSheet({ battle, matches, onClose }) {
   const { t } = useTranslation();
-  const dispute = useDisputeMatchResult();
+  const disputeMutation = useDisputeMatchResult();
   const [matchResultId, setMatchResultId] = useState(matches[0].id);
   return (
     <ConfirmationSheet
@@ -18,8 +18,8 @@ export function DisputeSheet({ battle, matches, onClose }) {
       title={t('results.disputeTitle')}
       message={t('results.disputeMessage')}
       confirmLabel={t('results.dispute')}
-      isBusy={dispute.isPending}
-      onConfirm={() => dispute.mutate({ battleId: battle.id, matchResultId })}
+      isBusy={disputeMutation.isPending}
+      onConfirm={() => disputeMutation.mutate({ battleId: battle.id, matchResultId })}
       onClose={onClose}
     >
       {matches.length > 1 && (

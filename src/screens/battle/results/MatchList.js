@@ -14,15 +14,15 @@ function getMatchStatus(match, { battle, playerId }) {
     return { key: 'results.matchStates.DISPUTED', icon: 'warning', color: colors.danger };
   if (battle.state === 'DISPUTED')
     return { key: 'results.notScored', icon: 'close', color: colors.foregroundTertiary };
-  const isOwn = getMatchConfirmerId(battle, match) === playerId;
+  const isConfirmer = getMatchConfirmerId(battle, match) === playerId;
   if (match.state === 'PENDING') {
     return {
-      key: isOwn ? 'results.yourTurn' : 'results.matchStates.PENDING',
+      key: isConfirmer ? 'results.yourTurn' : 'results.matchStates.PENDING',
       icon: 'clock',
-      color: colors.warning,
+      color: isConfirmer ? colors.venue : colors.warning,
     };
   }
-  const confirmedKey = isOwn ? 'results.confirmedByMe' : 'results.matchStates.CONFIRMED';
+  const confirmedKey = isConfirmer ? 'results.confirmedByMe' : 'results.matchStates.CONFIRMED';
   return {
     key: match.confirmedBy ? confirmedKey : 'results.autoConfirmed',
     icon: 'check',

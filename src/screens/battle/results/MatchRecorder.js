@@ -28,11 +28,7 @@ function WinnerButton({ player, matches, onPress }) {
       onPress={onPress}
       style={styles.winnerButton}
     >
-      <Avatar
-        player={player}
-        size={48}
-        color={player.id === playerId ? colors.accent : undefined}
-      />
+      <Avatar player={player} size={48} isOwn={player.id === playerId} />
       <Text variant="label" numberOfLines={1} style={styles.nickname}>
         {player.nickname}
       </Text>
@@ -84,7 +80,7 @@ export function MatchRecorder({ matches, onChange }) {
       <View style={styles.pair}>
         {renderWinnerButton(pairIds[0], pairIds[1])}
         <Text aria-hidden variant="heading" color={colors.venue} style={styles.versus}>
-          VS
+          {t('results.versus')}
         </Text>
         {renderWinnerButton(pairIds[1], pairIds[0])}
       </View>

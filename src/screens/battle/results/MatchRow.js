@@ -12,6 +12,7 @@ export function MatchRow({ match, matchNumber, trailing }) {
   const { t } = useTranslation();
   const { playerId, getPlayer } = useRoom();
   const winner = getPlayer(match.winnerId);
+  const loser = getPlayer(match.loserId);
   return (
     <>
       <ListRow
@@ -20,15 +21,13 @@ export function MatchRow({ match, matchNumber, trailing }) {
             <Text variant="label" color={colors.foregroundTertiary}>
               {matchNumber}
             </Text>
-            <Avatar
-              player={winner}
-              size={34}
-              color={winner.id === playerId ? colors.accent : undefined}
-            />
+            <Avatar player={winner} size={34} isOwn={winner.id === playerId} />
           </View>
         }
         title={t('results.winner', { nickname: winner.nickname })}
-        subtitle={t('history.versus', { nickname: getPlayer(match.loserId).nickname })}
+        subtitle={t('history.versus', {
+          nickname: loser.id === playerId ? t('player.self', loser) : loser.nickname,
+        })}
         trailing={trailing}
       />
       <Divider />

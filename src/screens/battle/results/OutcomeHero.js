@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { generationImages } from '../../../assets/artwork';
 import { Glow } from '../../../components/Glow';
 import { RollingNumber } from '../../../components/RollingNumber';
 import { SpinningTop } from '../../../components/SpinningTop';
@@ -42,12 +41,7 @@ export function OutcomeHero({ outcome: { pointsBefore, pointsAfter } }) {
   return (
     <View style={styles.hero}>
       <Glow color={color} opacity={0.3} style={styles.glow} />
-      <SpinningTop
-        image={generationImages[generation]}
-        size={116}
-        periodMs={SPIN_PERIOD_MS}
-        isSideView={generation === 'WOOD'}
-      />
+      <SpinningTop generation={generation} size={116} periodMs={SPIN_PERIOD_MS} />
       <RollingNumber
         text={formatPointChange(pointsAfter - pointsBefore)}
         color={color}

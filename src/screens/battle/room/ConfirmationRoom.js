@@ -12,19 +12,21 @@ import { countResults } from '../results/countResults';
 import { DisputeSheet } from '../results/DisputeSheet';
 import { MatchList } from '../results/MatchList';
 import { RoomBody } from './RoomBody';
-import { RoomCard, RoomCountdown, RoomMessage } from './RoomCard';
+import { RoomCard } from './RoomCard';
 import { useRoom } from './RoomContext';
+import { RoomCountdown } from './RoomCountdown';
+import { RoomMessage } from './RoomMessage';
 
 function ConfirmationActions({ battle, matches }) {
   const { t } = useTranslation();
-  const confirm = useConfirmMatchResults(battle.id);
+  const confirmMutation = useConfirmMatchResults(battle.id);
   const disputeSheet = useDisclosure();
   return (
     <Footer>
       <Button
         variant="danger"
         label={t('results.dispute')}
-        isDisabled={confirm.isPending}
+        isDisabled={confirmMutation.isPending}
         onPress={disputeSheet.open}
         style={layout.minorAction}
       />
@@ -32,8 +34,8 @@ function ConfirmationActions({ battle, matches }) {
         label={t(matches.length > 1 ? 'results.confirmAll' : 'results.confirmOne', {
           matchCount: matches.length,
         })}
-        isBusy={confirm.isPending}
-        onPress={() => confirm.mutate(matches)}
+        isBusy={confirmMutation.isPending}
+        onPress={() => confirmMutation.mutate(matches)}
         style={layout.majorAction}
       />
       {disputeSheet.isOpen && (

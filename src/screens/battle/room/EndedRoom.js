@@ -6,12 +6,14 @@ import { OutcomeHero } from '../results/OutcomeHero';
 import { EndedRoomActions } from './EndedRoomActions';
 import { ParticipantGrid } from './ParticipantGrid';
 import { RoomBody } from './RoomBody';
-import { RoomCard, RoomMessage } from './RoomCard';
+import { RoomCard } from './RoomCard';
 import { useRoom } from './RoomContext';
+import { RoomMessage } from './RoomMessage';
 
-function getMessageKey(battle, state) {
+function getMessageKey({ battle, state, isHost }) {
   if (state === 'COMPLETED') return 'room.completedMessage';
   if (state === 'DISPUTED') return 'room.disputedMessage';
+  if (isHost && battle.cancelReason === 'HOST') return 'room.cancelledByMe';
   if (state === 'CANCELLED') return `room.cancelMessages.${battle.cancelReason}`;
   return battle.startedAt ? 'room.expiredAfterStart' : 'room.expiredBeforeStart';
 }
@@ -19,7 +21,8 @@ function getMessageKey(battle, state) {
 /** A completed, disputed, cancelled or expired battle. */
 export function EndedRoom() {
   const { t } = useTranslation();
-  const { battle, state, playerId } = useRoom();
+  const room = useRoom();
+  const { battle, state, playerId } = room;
   const outcome = battle.outcomes?.[playerId];
   return (
     <>
@@ -31,10 +34,7 @@ export function EndedRoom() {
           </>
         ) : (
           <RoomCard>
-            <RoomMessage
-              title={t(`room.endedTitles.${state}`)}
-              message={t(getMessageKey(battle, state))}
-            />
+            <RoomMessage title={t(`room.endedTitles.${state}`)} message={t(getMessageKey(room))} />
           </RoomCard>
         )}
         {battle.matchResults.length > 0 ? <MatchList /> : <ParticipantGrid />}

@@ -14,11 +14,11 @@ function RematchButton({ battle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [battleId] = useState(randomUUID);
-  const createBattle = useCreateBattle();
+  const createBattleMutation = useCreateBattle();
   const { id: previousBattleId, venueId, generation, maxPlayers } = battle;
 
   function startRematch() {
-    createBattle.mutate(
+    createBattleMutation.mutate(
       { battleId, previousBattleId, venueId, type: 'INSTANT', generation, maxPlayers },
       { onSuccess: (rematch) => navigation.replace('Battle', { battleId: rematch.id }) },
     );
@@ -27,7 +27,7 @@ function RematchButton({ battle }) {
   return (
     <Button
       label={t('room.rematch')}
-      isBusy={createBattle.isPending}
+      isBusy={createBattleMutation.isPending}
       onPress={startRematch}
       style={layout.fill}
     />

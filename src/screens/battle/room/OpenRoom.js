@@ -5,8 +5,9 @@ import { InviteNearbySheet } from '../invitations/InviteNearbySheet';
 import { OpenRoomActions } from './OpenRoomActions';
 import { ParticipantGrid } from './ParticipantGrid';
 import { RoomBody } from './RoomBody';
-import { RoomCard, RoomCountdown } from './RoomCard';
+import { RoomCard } from './RoomCard';
 import { useRoom } from './RoomContext';
+import { RoomCountdown } from './RoomCountdown';
 
 export function OpenRoom() {
   const { t } = useTranslation();

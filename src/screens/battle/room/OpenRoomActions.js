@@ -6,7 +6,7 @@ import { Footer } from '../../../components/Footer';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { getErrorMessage } from '../../../lib/getErrorMessage';
 import { useBattleTasks } from '../../../queries/BattleTasksProvider';
-import { useRoomAction } from '../../../queries/useBattleActions';
+import { useBattleAction } from '../../../queries/useBattleActions';
 import { useDeclineInvitation } from '../../../queries/useInvitations';
 import { layout } from '../../../theme';
 import { useSafetyNote } from '../../safety/useSafetyNote';
@@ -15,7 +15,7 @@ import { useRoom } from './RoomContext';
 /** Returns the props of a button for `action`, and a `note` that says why it is unavailable. */
 function useActionButton(action) {
   const { battle, getRefusal } = useRoom();
-  const mutation = useRoomAction(action, battle.id);
+  const mutation = useBattleAction(action, battle.id);
   const reason = getRefusal(action);
   return {
     note: reason && getErrorMessage({ reason }),
@@ -77,7 +77,7 @@ function VisitorActions() {
   const { battle } = useRoom();
   const join = useActionButton('JOIN');
   const { enterBattle, safetySheet } = useSafetyNote(join.buttonProps.onPress);
-  const decline = useDeclineInvitation();
+  const declineMutation = useDeclineInvitation();
   const isInvited = useBattleTasks().invitations.some(({ battleId }) => battleId === battle.id);
   return (
     <Footer note={join.note}>
@@ -85,8 +85,8 @@ function VisitorActions() {
         <Button
           variant="secondary"
           label={t('invitations.decline')}
-          isBusy={decline.isPending}
-          onPress={() => decline.mutate({ battleId: battle.id })}
+          isBusy={declineMutation.isPending}
+          onPress={() => declineMutation.mutate({ battleId: battle.id })}
           style={layout.minorAction}
         />
       )}

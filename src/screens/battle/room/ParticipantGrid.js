@@ -13,7 +13,7 @@ import { joinDetails } from '../../../lib/joinDetails';
 import { colors, layout, spacing } from '../../../theme';
 import { useRoom } from './RoomContext';
 
-function ParticipantSeat({ participantId }) {
+function ParticipantCard({ participantId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { battle, playerId, getPlayer } = useRoom();
@@ -28,13 +28,9 @@ function ParticipantSeat({ participantId }) {
     <Card
       label={joinDetails(player.nickname, detail)}
       onPress={() => navigation.push('Player', { playerId: participantId })}
-      style={styles.seat}
+      style={styles.slot}
     >
-      <Avatar
-        player={player}
-        size={38}
-        color={participantId === playerId ? colors.accent : undefined}
-      />
+      <Avatar player={player} size={38} isOwn={participantId === playerId} />
       <View style={layout.fill}>
         <Text variant="label" numberOfLines={2}>
           {player.nickname}
@@ -47,12 +43,12 @@ function ParticipantSeat({ participantId }) {
   );
 }
 
-function FreeSeat({ onInvite }) {
+function FreeSlot({ onInvite }) {
   const { t } = useTranslation();
   if (!onInvite) {
     return (
-      <View style={[layout.placeholder, styles.seat]}>
-        <Caption>{t('room.freeSeat')}</Caption>
+      <View style={[layout.placeholder, styles.slot]}>
+        <Caption>{t('room.freeSlot')}</Caption>
       </View>
     );
   }
@@ -60,7 +56,7 @@ function FreeSeat({ onInvite }) {
     <Touchable
       label={t('invitations.inviteNearby')}
       onPress={onInvite}
-      style={[layout.placeholder, styles.seat]}
+      style={[layout.placeholder, styles.slot]}
     >
       <Icon name="invite" size={18} color={colors.foregroundSecondary} />
       <Text variant="control" color={colors.foregroundSecondary} style={layout.shrink}>
@@ -70,7 +66,7 @@ function FreeSeat({ onInvite }) {
   );
 }
 
-/** The participants, and the free seats of an open room. `onInvite` makes the first one a button. */
+/** The participants, and the free slots of an open room. `onInvite` makes the first one a button. */
 export function ParticipantGrid({ onInvite }) {
   const { t } = useTranslation();
   const { battle, state } = useRoom();
@@ -79,17 +75,17 @@ export function ParticipantGrid({ onInvite }) {
   return (
     <Section
       title={t('room.participants')}
-      note={t('battle.seatCount', { participantCount, maxPlayers })}
+      note={t('battle.participantCount', { participantCount, maxPlayers })}
     >
-      <View style={styles.grid}>
+      <View style={layout.grid}>
         {Array.from(
           { length: state === 'OPEN' ? maxPlayers : participantCount },
-          (_, seatIndex) => (
-            <View key={participantIds[seatIndex] ?? seatIndex} style={styles.cell}>
-              {seatIndex < participantCount ? (
-                <ParticipantSeat participantId={participantIds[seatIndex]} />
+          (_, slotIndex) => (
+            <View key={participantIds[slotIndex] ?? slotIndex} style={layout.gridCell}>
+              {slotIndex < participantCount ? (
+                <ParticipantCard participantId={participantIds[slotIndex]} />
               ) : (
-                <FreeSeat onInvite={seatIndex === participantCount ? onInvite : null} />
+                <FreeSlot onInvite={slotIndex === participantCount ? onInvite : null} />
               )}
             </View>
           ),
@@ -100,7 +96,5 @@ export function ParticipantGrid({ onInvite }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
-  seat: { ...layout.row, flexGrow: 1, minHeight: 66, padding: spacing.sm + 2 },
+  slot: { ...layout.row, flexGrow: 1, minHeight: 66, padding: spacing.sm + 2 },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { generationImages } from '../../../assets/artwork';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
@@ -10,39 +9,14 @@ import { ListRow } from '../../../components/ListRow';
 import { SpinningTop } from '../../../components/SpinningTop';
 import { Stamp } from '../../../components/Stamp';
 import { GenerationTag } from '../../../components/Tag';
-import { Caption, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { VenueMarker } from '../../../components/VenueMarker';
 import { formatStartTime } from '../../../lib/formatTime';
 import { colors, generationColors, layout, spacing } from '../../../theme';
 import { BATTLE_STATE_COLORS } from '../battleStateColors';
-import { Clock } from './Clock';
 import { useRoom } from './RoomContext';
 
 const IDLE_SPIN_PERIOD_MS = 6000;
-
-export function RoomCountdown({ label, targetAt }) {
-  return (
-    <View style={layout.center}>
-      <Caption color={colors.foregroundSecondary}>{label}</Caption>
-      <Clock variant="display" allowFontScaling={false} targetAt={targetAt} />
-    </View>
-  );
-}
-
-export function RoomMessage({ title, message }) {
-  return (
-    <>
-      <Text variant="subtitle" align="center">
-        {title}
-      </Text>
-      {message && (
-        <Text color={colors.foregroundSecondary} align="center">
-          {message}
-        </Text>
-      )}
-    </>
-  );
-}
 
 /** The room's main card: its state, `children`, generation, time and venue. */
 export function RoomCard({ hasArtwork = true, children }) {
@@ -50,19 +24,18 @@ export function RoomCard({ hasArtwork = true, children }) {
   const navigation = useNavigation();
   const { battle, state } = useRoom();
   const { generation, venueId } = battle;
-  const isVoid = ['DISPUTED', 'CANCELLED', 'EXPIRED'].includes(state);
-  const color = isVoid ? BATTLE_STATE_COLORS[state] : generationColors[generation];
+  const isUnscored = ['DISPUTED', 'CANCELLED', 'EXPIRED'].includes(state);
+  const color = isUnscored ? BATTLE_STATE_COLORS[state] : generationColors[generation];
 
   return (
     <Card tintColor={color} bracketColor={color} style={styles.card}>
       <View style={styles.summary}>
         {hasArtwork && (
-          <View style={isVoid && styles.dimmed}>
+          <View style={isUnscored && styles.dimmed}>
             <SpinningTop
-              image={generationImages[generation]}
+              generation={generation}
               size={88}
-              periodMs={isVoid ? null : IDLE_SPIN_PERIOD_MS}
-              isSideView={generation === 'WOOD'}
+              periodMs={isUnscored ? null : IDLE_SPIN_PERIOD_MS}
             />
           </View>
         )}

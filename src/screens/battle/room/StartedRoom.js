@@ -27,7 +27,7 @@ function getHostNote(t, matchCount) {
 function HostRoom() {
   const { t } = useTranslation();
   const battleId = useRoom().battle.id;
-  const submitResults = useSubmitMatchResults();
+  const submitResultsMutation = useSubmitMatchResults();
   const submitSheet = useDisclosure();
   const matches = useMatchDraft(battleId);
   const matchCount = matches.length;
@@ -54,8 +54,8 @@ function HostRoom() {
           title={t('results.submitTitle')}
           message={t('results.submitMessage')}
           confirmLabel={t('results.submitConfirm')}
-          isBusy={submitResults.isPending}
-          onConfirm={() => submitResults.mutate({ battleId, matchResults: matches })}
+          isBusy={submitResultsMutation.isPending}
+          onConfirm={() => submitResultsMutation.mutate({ battleId, matchResults: matches })}
           onClose={submitSheet.close}
         />
       )}

@@ -10,7 +10,7 @@ import { colors } from '../../../theme';
 export function LocationBlocked({ blocker }) {
   const { t } = useTranslation();
   const { location, openAppSettings } = useServices();
-  const requestPermission = useRequestLocationPermission();
+  const requestPermissionMutation = useRequestLocationPermission();
 
   if (blocker === 'SERVICES_OFF') {
     return (
@@ -41,8 +41,8 @@ export function LocationBlocked({ blocker }) {
         <Button
           icon="location"
           label={t('locationAccess.allow')}
-          isBusy={requestPermission.isPending}
-          onPress={() => requestPermission.mutate()}
+          isBusy={requestPermissionMutation.isPending}
+          onPress={() => requestPermissionMutation.mutate()}
         />
       )}
       <Button

@@ -11,16 +11,19 @@ import { spacing } from '../../../theme';
 /** Explains the use of the location and asks about discoverability before the system's prompt. */
 export function NearbyIntroduction() {
   const { t } = useTranslation();
-  const requestPermission = useRequestLocationPermission();
-  const setDiscoverable = useSetDiscoverable({ onSaved: () => requestPermission.mutate() });
+  const requestPermissionMutation = useRequestLocationPermission();
+  const setDiscoverableMutation = useSetDiscoverable({
+    onSaved: () => requestPermissionMutation.mutate(),
+  });
 
   function getAnswerProps(isDiscoverable) {
     const isBusy =
-      setDiscoverable.isPending && setDiscoverable.variables.isDiscoverable === isDiscoverable;
+      setDiscoverableMutation.isPending &&
+      setDiscoverableMutation.variables.isDiscoverable === isDiscoverable;
     return {
       isBusy,
-      isDisabled: setDiscoverable.isPending && !isBusy,
-      onPress: () => setDiscoverable.mutate({ isDiscoverable }),
+      isDisabled: setDiscoverableMutation.isPending && !isBusy,
+      onPress: () => setDiscoverableMutation.mutate({ isDiscoverable }),
     };
   }
 

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { VenueMarker } from '../../../components/VenueMarker';
-import { createFittedCamera } from '../../../lib/mapScene';
+import { createFittedCamera, getPointPosition } from '../../../lib/mapScene';
 import { useServices } from '../../../services/ServicesContext';
 import { layout, spacing } from '../../../theme';
 import { AddVenueButton } from '../AddVenueButton';
@@ -22,7 +22,8 @@ export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) 
   const { MapView } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   const [camera, setCamera] = useState(() => createFittedCamera(center, size));
-  const [zoom, setZoom] = useState(Math.floor(camera.zoom));
+  const [exactZoom, setExactZoom] = useState(camera.zoom);
+  const zoom = Math.floor(exactZoom);
   const [selectedKey, setSelectedKey] = useState(null);
 
   // The first centre can be from the cache, and from another city.
@@ -42,8 +43,11 @@ export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) 
 
   function handleMarkerPress(markerId) {
     const marker = scene.markers.features.find(({ properties }) => properties.id === markerId);
-    if (marker?.properties.clusterId === undefined) {
+    if (!marker) return;
+    if (marker.properties.clusterId === undefined) {
       setSelectedKey(markerId);
+      // Centred, so that its card does not cover it.
+      setCamera({ ...getPointPosition(marker), zoom: exactZoom });
       return;
     }
     const expansion = expandCluster(clusterIndex, marker);
@@ -58,14 +62,14 @@ export function NearbyMapView({ items, center, size, onOpenItem, onOpenGroup }) 
       <MapView
         scene={scene}
         camera={camera}
-        onZoomChange={(exactZoom) => setZoom(Math.floor(exactZoom))}
+        onZoomChange={setExactZoom}
         onMarkerPress={handleMarkerPress}
         onMapPress={() => setSelectedKey(null)}
         onLoadError={() => setHasFailed(true)}
       />
       <View style={styles.controls}>
         <View style={styles.buttons}>
-          <AddVenueButton />
+          {!selectedItem && <AddVenueButton />}
           <IconButton
             variant="outlined"
             icon="recenter"

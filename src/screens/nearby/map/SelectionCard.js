@@ -13,19 +13,28 @@ import { colors, layout, spacing } from '../../../theme';
 import { NearbyItemIcon } from '../NearbyItemIcon';
 import { formatItemDistance, formatItemLabel, hasOpenBattle } from '../nearbyItems';
 
+const getFreeSlotCount = (battle) => battle.maxPlayers - battle.participantCount;
+
+function formatFreeSlots(t, battle) {
+  const slotCount = getFreeSlotCount(battle);
+  return slotCount > 0 ? t('nearbyMap.freeSlots', { slotCount }) : t('nearbyMap.full');
+}
+
 function BattleSummary({ battle }) {
   const { t } = useTranslation();
-  const seatCount = battle.maxPlayers - battle.participantCount;
   return (
     <>
       <Divider />
       <View style={styles.battle}>
         <GenerationTag generation={battle.generation} />
         <Text variant="control" style={layout.fill}>
-          {joinDetails(formatBattleTime(battle), t('battle.seatCount', battle))}
+          {joinDetails(formatBattleTime(battle), t('battle.participantCount', battle))}
         </Text>
-        <Text variant="tag" color={seatCount > 0 ? colors.accent : colors.foregroundTertiary}>
-          {seatCount > 0 ? t('nearbyMap.freeSeats', { seatCount }) : t('nearbyMap.full')}
+        <Text
+          variant="tag"
+          color={getFreeSlotCount(battle) > 0 ? colors.accent : colors.foregroundTertiary}
+        >
+          {formatFreeSlots(t, battle)}
         </Text>
       </View>
     </>
@@ -40,9 +49,13 @@ export function SelectionCard({ item, onPress }) {
     : item.reviewCounts.NORMAL > 0 &&
       t('nearbyMap.normalReviews', { reviewCount: item.reviewCounts.NORMAL });
 
+  const battle = hasOpenBattle(item) && item.openBattles[0];
+  const battleLabel =
+    battle && joinDetails(t(`generations.${battle.generation}`), formatFreeSlots(t, battle));
+
   return (
     <Card
-      label={formatItemLabel(item)}
+      label={joinDetails(formatItemLabel(item), battleLabel)}
       bracketColor={item.color}
       onPress={() => onPress(item)}
       style={styles.card}
@@ -53,7 +66,7 @@ export function SelectionCard({ item, onPress }) {
         subtitle={joinDetails(formatItemDistance(item), detail)}
         trailing={<Icon name="forward" color={colors.foregroundTertiary} />}
       />
-      {hasOpenBattle(item) && <BattleSummary battle={item.openBattles[0]} />}
+      {battle && <BattleSummary battle={battle} />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { SheetBackground, SheetHandle } from '../../../components/Sheet';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { colors, layout, sizes, spacing } from '../../../theme';
 import { AddVenueButton } from '../AddVenueButton';
 import { NearbyRow } from '../NearbyRow';
@@ -40,6 +42,9 @@ export function NearbyListSheet({ items, collapsedHeight, onOpenItem }) {
   const sheetRef = useRef(null);
   const [listName, setListName] = useState('venues');
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isFocused = useIsFocused();
+  useBackButton(() => sheetRef.current.collapse(), isExpanded && isFocused);
 
   function selectList(selectedListName) {
     setListName(selectedListName);
@@ -56,6 +61,7 @@ export function NearbyListSheet({ items, collapsedHeight, onOpenItem }) {
       animateOnMount={false}
       enableDynamicSizing={false}
       snapPoints={snapPoints}
+      onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >

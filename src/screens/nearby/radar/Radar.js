@@ -50,9 +50,15 @@ export function Radar({ size, items, onMarkerPress }) {
       <Dial size={size} color={colors.accent} ringRatios={RING_RADIUS_RATIOS} />
       <RadarSweep size={size} radius={radarRadius} progress={progress} />
       <RingLabel text={t('nearby.north')} centerY={DIAL_MARGIN} />
-      <RingLabel text="1 km" centerY={center + radarRadius * RING_RADIUS_RATIOS[0]} />
-      <RingLabel text="3 km" centerY={center + radarRadius * RING_RADIUS_RATIOS[1]} />
-      <RingLabel text="5 km" centerY={center + radarRadius} />
+      <RingLabel
+        text={t('nearby.ringLabel', { kilometers: 1 })}
+        centerY={center + radarRadius * RING_RADIUS_RATIOS[0]}
+      />
+      <RingLabel
+        text={t('nearby.ringLabel', { kilometers: 3 })}
+        centerY={center + radarRadius * RING_RADIUS_RATIOS[1]}
+      />
+      <RingLabel text={t('nearby.ringLabel', { kilometers: 5 })} centerY={center + radarRadius} />
       <View style={styles.viewer} />
       {markers.map((marker) => (
         <RadarMarker

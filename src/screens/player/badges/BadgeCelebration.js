@@ -10,7 +10,7 @@ import { BadgeShowcase } from './BadgeShowcase';
 /** Celebrates each newly earned badge, over whichever screen is open. */
 export function BadgeCelebration() {
   const { t } = useTranslation();
-  const { badge, dismiss } = useBadgeCelebration();
+  const { badge, dismissBadge } = useBadgeCelebration();
   const code = badge?.code;
 
   useEffect(() => {
@@ -19,9 +19,9 @@ export function BadgeCelebration() {
 
   if (!code) return null;
   return (
-    <Sheet key={code} title={t('badges.celebration')} onClose={dismiss}>
+    <Sheet key={code} title={t('badges.celebration')} onClose={dismissBadge}>
       <BadgeShowcase isEarned isUnlocking code={code} />
-      <Button label={t('badges.accept')} onPress={dismiss} />
+      <Button label={t('badges.accept')} onPress={dismissBadge} />
     </Sheet>
   );
 }

@@ -17,7 +17,9 @@ function Figure({ label, value, color }) {
       <Text variant="subtitle" color={color}>
         {formatNumber(value)}
       </Text>
-      <Caption align="center">{label}</Caption>
+      <Caption numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Caption>
     </View>
   );
 }

@@ -1,23 +1,30 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import { useIsPickingPhoto } from '../../../components/usePhotoPicker';
 import { useAddVenuePhoto } from '../../../queries/useVenue';
 import { VenuePhotoField } from './VenuePhotoField';
 
-export function AddPhotoSheet({ venueId, onClose }) {
+/** The caller holds `photo`, so that a swipe that closes the sheet does not discard it. */
+export function AddPhotoSheet({ venueId, photo, onPhotoChange, onClose }) {
   const { t } = useTranslation();
-  const [photo, setPhoto] = useState(null);
-  const addPhoto = useAddVenuePhoto();
+  const addMutation = useAddVenuePhoto();
+  const isPickingPhoto = useIsPickingPhoto();
+
+  function handleSuccess() {
+    onPhotoChange(null);
+    onClose();
+  }
+
   return (
     <Sheet title={t('venuePhotos.add')} message={t('venuePhotos.addMessage')} onClose={onClose}>
-      <VenuePhotoField photo={photo} onChange={setPhoto} />
+      <VenuePhotoField photo={photo} onChange={onPhotoChange} />
       <Button
         label={t('venuePhotos.submit')}
-        isDisabled={!photo}
-        isBusy={addPhoto.isPending}
-        onPress={() => addPhoto.mutate({ venueId, photo }, { onSuccess: onClose })}
+        isDisabled={!photo || isPickingPhoto}
+        isBusy={addMutation.isPending}
+        onPress={() => addMutation.mutate({ venueId, photo }, { onSuccess: handleSuccess })}
       />
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -25,6 +26,7 @@ export function VenueGallery({ venue }) {
   const navigation = useNavigation();
   const photos = useGalleryPhotos(venue);
   const addSheet = useDisclosure();
+  const [newPhoto, setNewPhoto] = useState(null);
   const listWidth = useWindowDimensions().width - 2 * spacing.gutter - ADD_TILE_WIDTH - spacing.sm;
   const tileStyle = [styles.tile, { width: listWidth }];
 
@@ -79,7 +81,14 @@ export function VenueGallery({ venue }) {
           {t('venuePhotos.add')}
         </Caption>
       </Touchable>
-      {addSheet.isOpen && <AddPhotoSheet venueId={venue.id} onClose={addSheet.close} />}
+      {addSheet.isOpen && (
+        <AddPhotoSheet
+          venueId={venue.id}
+          photo={newPhoto}
+          onPhotoChange={setNewPhoto}
+          onClose={addSheet.close}
+        />
+      )}
     </View>
   );
 }

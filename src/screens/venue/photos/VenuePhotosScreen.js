@@ -35,6 +35,7 @@ function PhotoPager({ photos, size, initialIndex, onIndexChange }) {
       }
       renderItem={({ item: photo, index: photoIndex }) => (
         <Photo
+          accessible
           photoKey={photo.key}
           alt={t('venuePhotos.photoLabel', { photoNumber: photoIndex + 1 })}
           contentFit="contain"

@@ -1,9 +1,9 @@
-import { useConnectionStore } from '../store/connectionStore';
+import { useHasDroppedListener } from '../store/connectionStore';
 import { useIsOnline } from './useIsOnline';
 
 /** True when the device is online and every listener is receiving updates. */
-export function useIsConnected() {
+export function useAreListenersConnected() {
   const isOnline = useIsOnline();
-  const hasDroppedListener = useConnectionStore((state) => state.droppedListenerCount > 0);
+  const hasDroppedListener = useHasDroppedListener();
   return isOnline && !hasDroppedListener;
 }
