@@ -83,7 +83,9 @@ async function printAddressWhenReady() {
 
 runScript(async () => {
   await assertPortAvailable({ host, port: METRO_PORT, serviceName: 'Metro' });
-  const { failurePromise } = await startEmulators({ host, isSingleProcess: true });
+  // The single process listens for a debugger on `host`, which must not be a network address.
+  const isSingleProcess = host === LOOPBACK_HOST;
+  const { failurePromise } = await startEmulators({ host, isSingleProcess });
   const { auth, db } = connectToEmulators(host);
   await seedDemoData({ auth, db, nowMs: Date.now() });
   await Promise.race([
