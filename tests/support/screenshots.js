@@ -1,4 +1,6 @@
 import { randomInt } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { findLayoutDifferences } from './phoneLayout/findLayoutDifferences.js';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const VIEWPORTS = [
@@ -13,7 +15,10 @@ export function createNickname(name) {
   return `${name}${randomInt(100, 1000)}`;
 }
 
-/** Saves the page at each phone size. `prepare` runs after each resize, for example to scroll. */
+/**
+ * Saves the page at each phone size, and checks that a phone would lay it out the same way.
+ * `prepare` runs after each resize, for example to scroll.
+ */
 export async function captureState(page, name, prepare) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
@@ -23,5 +28,6 @@ export async function captureState(page, name, prepare) {
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${viewport.width}x${viewport.height}/${name}.png`,
     });
+    expect.soft(await findLayoutDifferences(page), `${name} at ${viewport.width}`).toEqual([]);
   }
 }

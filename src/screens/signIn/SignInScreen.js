@@ -31,7 +31,9 @@ export function SignInScreen() {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <Glow color={colors.venue} opacity={0.2} style={styles.cornerGlow} />
+      <View style={layout.overlay}>
+        <Glow color={colors.venue} opacity={0.2} style={styles.cornerGlow} />
+      </View>
       <View style={styles.artworkArea} onLayout={onArtworkLayout}>
         {artworkArea && (
           <SignInArtwork size={Math.min(artworkArea.width, artworkArea.height) - spacing.xl} />

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { colors } from '../../theme';
+import { colors, layout } from '../../theme';
 
 const COLOR_FRINGES = [
-  { color: colors.venue, left: -2 },
-  { color: colors.accent, left: 2 },
+  { color: colors.venue, translateX: -2 },
+  { color: colors.accent, translateX: 2 },
 ];
 
 export function Wordmark() {
@@ -14,12 +14,12 @@ export function Wordmark() {
   const textProps = { variant: 'display', allowFontScaling: false, children: t('common.appName') };
   return (
     <View>
-      {COLOR_FRINGES.map(({ color, left }) => (
+      {COLOR_FRINGES.map(({ color, translateX }) => (
         <Text
           key={color}
           aria-hidden
           color={color}
-          style={[styles.wordmark, styles.fringe, { left }]}
+          style={[styles.wordmark, layout.overlay, { transform: [{ translateX }] }]}
           {...textProps}
         />
       ))}
@@ -30,5 +30,4 @@ export function Wordmark() {
 
 const styles = StyleSheet.create({
   wordmark: { fontSize: 54, lineHeight: 66, letterSpacing: 6, paddingLeft: 6 },
-  fringe: { position: 'absolute', width: '100%' },
 });
