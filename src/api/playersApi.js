@@ -16,7 +16,7 @@ export const deletePlayerAccount = createCallable('deletePlayerAccount');
 
 export const setDiscoverable = createCallable('setDiscoverable');
 
-/** Returns `{ id, nickname, avatarKey }` by id, with null for a deleted one. */
+/** Returns `{ id, nickname, avatarKey, generations }` by id, with null for a deleted one. */
 export async function fetchPlayersById({ db }, playerIds) {
   const uniqueIds = [...new Set(playerIds)];
   const requests = [];
@@ -27,7 +27,10 @@ export async function fetchPlayersById({ db }, playerIds) {
   const players = (await Promise.all(requests)).flat();
   return Object.fromEntries([
     ...uniqueIds.map((id) => [id, null]),
-    ...players.map(({ id, nickname, avatarKey }) => [id, { id, nickname, avatarKey }]),
+    ...players.map(({ id, nickname, avatarKey, generations }) => [
+      id,
+      { id, nickname, avatarKey, generations },
+    ]),
   ]);
 }
 

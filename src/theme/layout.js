@@ -16,7 +16,7 @@ export const layout = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.sm },
-  /** Two columns of `gridCell`s. */
+  /** Rows of `gridCell`s, by default two in each. */
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   gridCell: { width: '50%', padding: spacing.xs },
   stack: { gap: spacing.sm },

@@ -27,7 +27,7 @@ test("an invitation from a player's page arrives live and can be accepted", asyn
   const host = await signInAsNewPlayer(page, { position: venue });
   await getButton(page, new RegExp(invitee.nickname)).click();
   await getButton(page, '邀請對戰').click();
-  await getButton(getSheet(page), venue.name).click();
+  await getButton(getSheet(page), new RegExp(venue.name)).click();
   await getButton(page, '建立房間').click();
   await acceptSafetyNote(page);
 

@@ -11,9 +11,11 @@ import {
   test,
   waitForCachedQuery,
 } from '../support/browser.js';
+import { openNearbyPlayer } from '../support/browserPlayers.js';
 import { dismissBadge, playMatches, scrollBy } from '../support/browserStats.js';
 import { db, readDocument } from '../support/db.js';
 import { createTestPlayer } from '../support/testPlayers.js';
+import { createTestVenue } from '../support/testVenues.js';
 
 /** Opens the Me tab of a player who has played `results` against the returned `opponent`. */
 async function openOwnPage(page, results, options) {
@@ -62,6 +64,22 @@ test('a locked badge explains its rule and progress', async ({ page }) => {
   await expect(getSheet(page)).toContainText('累積贏得 10 場對戰進度 2/10');
 });
 
+test("the review badge shows the player's own progress", async ({ page }) => {
+  const { id: venueId } = await createTestVenue();
+  await signInAsNewPlayer(page, {
+    prepare: (player) => player.call('reviewVenue', { venueId, verdict: 'NORMAL' }),
+  });
+  await openTab(page, '我的');
+  await expect(getButton(page, '場地偵察・進度 1/5')).toBeVisible();
+});
+
+test("the review badge hides another player's progress", async ({ page }) => {
+  const other = await createTestPlayer({ isDiscoverable: true });
+  await other.call('reviewVenue', { venueId: (await createTestVenue()).id, verdict: 'NORMAL' });
+  await openNearbyPlayer(page, other);
+  await expect(getButton(page, '場地偵察・尚未獲得')).toBeVisible();
+});
+
 test('a match past the pair cap says so in the history', async ({ page }) => {
   await openOwnPage(page, [true, true, true, true]);
   await expect(getButton(page, /超過每日上限$/)).toHaveCount(1);
@@ -103,7 +121,7 @@ test('scrolling loads older pages of the history', async ({ page }) => {
 test("a history row opens the opponent's page with our head-to-head record", async ({ page }) => {
   const { opponent } = await openOwnPage(page, [true, true, false]);
   await getButton(page, new RegExp(`^敗・對 ${opponent.nickname}`)).click();
-  await expect(getText(page, '2 勝 1 敗')).toBeVisible();
+  await expect(getText(page, '你 2 勝 1 敗')).toBeVisible();
 });
 
 test('a player on the radar opens their page', async ({ page }) => {

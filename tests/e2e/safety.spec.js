@@ -1,4 +1,3 @@
-import { getDestination } from '../../functions/domain/index.js';
 import {
   expect,
   getButton,
@@ -7,24 +6,15 @@ import {
   getText,
   openApp,
   openSettings,
-  signInAsNewPlayer,
   test,
 } from '../support/browser.js';
 import { createInstantBattle } from '../support/browserBattles.js';
+import { openNearbyPlayerMenu } from '../support/browserPlayers.js';
 import { openVenue } from '../support/browserVenues.js';
 import { db, readDocument } from '../support/db.js';
+import { buildBattleInput } from '../support/testBattles.js';
 import { createTestPlayer } from '../support/testPlayers.js';
 import { createTestVenue } from '../support/testVenues.js';
-
-async function openNearbyPlayerMenu(page) {
-  const other = await createTestPlayer({ isDiscoverable: true });
-  const player = await signInAsNewPlayer(page, {
-    prepare: ({ position }) => other.call('searchNearby', getDestination(position, 2000, 0)),
-  });
-  await getButton(page, new RegExp(other.nickname)).click();
-  await getButton(page, '更多選項').click();
-  return { player, other };
-}
 
 async function blockNearbyPlayer(page) {
   const players = await openNearbyPlayerMenu(page);
@@ -44,6 +34,17 @@ test('blocked players do not see each other on Nearby', async ({ page }) => {
   const { player, other } = await blockNearbyPlayer(page);
   await expect(getText(page, /0 位玩家/)).toBeVisible();
   expect((await other.call('searchNearby', player.position)).players).toEqual([]);
+});
+
+test("a player whom the host blocks sees the host's room as missing", async ({ page }) => {
+  const [venue, host] = await Promise.all([createTestVenue(), createTestPlayer()]);
+  await host.call('createBattle', buildBattleInput(venue));
+  const player = await openVenue(page, venue);
+  const battleCard = getButton(page, /^即時對戰/);
+  await expect(battleCard).toBeVisible();
+  await host.call('blockPlayer', { playerId: player.id });
+  await battleCard.click();
+  await expect(getText(page, /找不到這場對戰/)).toBeVisible();
 });
 
 test('a player can be unblocked from the list in Settings', async ({ page }) => {

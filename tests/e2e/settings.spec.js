@@ -6,19 +6,13 @@ import {
   getSheet,
   getText,
   openSettings,
-  signInAsNewPlayer,
+  signInToSettings,
   test,
 } from '../support/browser.js';
 import { attachPhoto } from '../support/browserPhotos.js';
 import { db, readDocument } from '../support/db.js';
 import { createUniqueId } from '../support/testData.js';
 import { createTestPlayer } from '../support/testPlayers.js';
-
-async function signInToSettings(page) {
-  const player = await signInAsNewPlayer(page);
-  await openSettings(page);
-  return player;
-}
 
 test('acceptance check 8: a second county change is blocked and shows the date one month on', async ({
   page,

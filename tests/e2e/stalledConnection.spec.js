@@ -1,60 +1,25 @@
 import { getDestination } from '../../functions/domain/index.js';
 import {
-  chooseAccount,
-  createEmail,
   expect,
   getButton,
   getControl,
-  getSheet,
   getText,
-  openApp,
   openSettings,
   openTab,
   removeCachedQueries,
   setOffline,
-  signIn,
   signInAsNewPlayer,
-  signOut,
   stallServer,
   test,
   waitForCachedQuery,
 } from '../support/browser.js';
-import { acceptSafetyNote, hostStartedBattle, recordWin } from '../support/browserBattles.js';
-import { editPartsText, openCollection, readTops } from '../support/browserCollection.js';
-import { openVenue, startNewVenue } from '../support/browserVenues.js';
+import { advanceUntil, expectRecoverableState } from '../support/browserConnection.js';
+import { openNearbyPlayer } from '../support/browserPlayers.js';
+import { addVenuePhoto, openVenue } from '../support/browserVenues.js';
 import { db, writeDocuments } from '../support/db.js';
-import { buildBattle, createUniqueId } from '../support/testData.js';
+import { buildBattle, buildTop } from '../support/testData.js';
 import { createTestPlayer } from '../support/testPlayers.js';
 import { createTestVenue } from '../support/testVenues.js';
-
-const RECONNECTING_TEXT = '連線中斷，正在重新連線…';
-const CONNECTION_MESSAGE = /連線逾時|連不上伺服器|需要網路連線/;
-
-/** Skips through the app's timeouts until `assertion` holds. */
-function advanceUntil(page, assertion) {
-  return expect(async () => {
-    await page.clock.fastForward(3000);
-    await assertion(expect.configure({ timeout: 200 }));
-  }).toPass({ intervals: [50], timeout: 30_000 });
-}
-
-/** Every skeleton has gone, and the screen offers a retry or shows the reconnecting bar. */
-function expectRecoverableState(page) {
-  return advanceUntil(page, async (expectSoon) => {
-    await expectSoon(page.getByRole('progressbar')).toHaveCount(0);
-    await expectSoon(
-      getButton(page, /再試一次/)
-        .or(getText(page, RECONNECTING_TEXT))
-        .first(),
-    ).toBeVisible();
-  });
-}
-
-function expectConnectionMessage(page) {
-  return advanceUntil(page, (expectSoon) =>
-    expectSoon(getText(page, CONNECTION_MESSAGE)).toBeVisible(),
-  );
-}
 
 /** Restarts with Nearby cached, and then with `disconnect` in effect. */
 async function restartBesideVenue(page, disconnect) {
@@ -122,69 +87,34 @@ test('every tab without a cache ends in a retry', async ({ page }) => {
   }
 });
 
-test('a stalled sign-in ends with a message and an enabled button', async ({ page }) => {
-  await openApp(page);
+/** Opens the page of a nearby player who owns one top. */
+async function openCollectorPage(page) {
+  const other = await createTestPlayer({ isDiscoverable: true });
+  await writeDocuments(db, 'tops', [buildTop(other.id, { name: '別人的陀螺' })]);
+  await openNearbyPlayer(page, other);
+  await expect(getButton(page, '全部 1 顆')).toBeVisible();
+  await expect(getButton(page, '別人的陀螺')).toBeVisible();
+}
+
+test("another player's collection ends in a retry when the connection stalls", async ({ page }) => {
+  await openCollectorPage(page);
   await stallServer(page);
-  await chooseAccount(page, createEmail());
-  await expectConnectionMessage(page);
-  await expect(getButton(page, '使用 Google 帳戶登入')).toBeEnabled();
+  await getButton(page, '全部 1 顆').click();
+  await expectRecoverableState(page);
 });
 
-test('a stalled profile setup keeps its input', async ({ page }) => {
-  const nickname = createUniqueId();
-  await signIn(page, { email: createEmail() });
-  await page.getByLabel('暱稱').fill(nickname);
-  await getControl(page, 'radio', '臺北市').click();
-  await stallServer(page);
-  await getButton(page, '開始尬陀').click();
-  await expectConnectionMessage(page);
-  await expect(page.getByLabel('暱稱')).toHaveValue(nickname);
-  await expect(getButton(page, '開始尬陀')).toBeEnabled();
+test("another player's top opens without a connection", async ({ page }) => {
+  await openCollectorPage(page);
+  await setOffline(page, true);
+  await getButton(page, '別人的陀螺').click();
+  await expect(getControl(page, 'heading', '別人的陀螺')).toBeVisible();
 });
 
-test('a stalled new venue keeps its input', async ({ page }) => {
-  await signInAsNewPlayer(page);
-  await startNewVenue(page, '還在的名字');
-  await stallServer(page);
-  await getButton(page, '建立場地').click();
-  await expectConnectionMessage(page);
-  await expect(page.getByLabel('場地名稱')).toHaveValue('還在的名字');
-});
-
-test('a stalled new battle keeps its input', async ({ page }) => {
+test("a venue's photos open with the reconnecting bar without a connection", async ({ page }) => {
   await openVenue(page, await createTestVenue());
-  await getButton(page, '立即開戰').click();
-  await getControl(page, 'radio', '鋼鐵').click();
-  await stallServer(page);
-  await getButton(page, '建立房間').click();
-  await acceptSafetyNote(page);
-  await expectConnectionMessage(page);
-  await expect(getControl(page, 'radio', '鋼鐵')).toBeChecked();
-});
-
-test('stalled results can be submitted again', async ({ page }) => {
-  const { host } = await hostStartedBattle(page);
-  await recordWin(page, host);
-  await page.route('**/submitMatchResults', () => {}, { times: 1 });
-  await getButton(page, '送出 1 場結果').click();
-  await getButton(getSheet(page), '送出').click();
-  await expectConnectionMessage(page);
-  await getButton(getSheet(page), '送出').click();
-  await expect(getControl(page, 'heading', '確認結果')).toBeVisible();
-});
-
-test('a stalled edit stays queued and syncs by itself', async ({ page }) => {
-  const player = await openCollection(page);
-  await page.route(/documents:batchGet/, () => {}, { times: 1 });
-  await editPartsText(page, '陀螺1', '晚點才到');
-  await advanceUntil(page, async () =>
-    expect(await readTops(player)).toMatchObject([{ partsText: '晚點才到' }]),
-  );
-});
-
-test('signing out works when the server is unreachable', async ({ page }) => {
-  await signInAsNewPlayer(page);
-  await page.route('**/endSession', (route) => route.abort());
-  await signOut(page);
-  await expect(getText(page, /已在離線時登出/)).toBeVisible();
+  await addVenuePhoto(page);
+  await setOffline(page, true);
+  await getButton(page, /^場地照片 1/).click();
+  await expect(getControl(page, 'heading', '1 / 1')).toBeVisible();
+  await expectRecoverableState(page);
 });

@@ -36,6 +36,16 @@ test('acceptance check 10: only the uploader sees a pending photo, and both see 
   await expect(getButton(otherPage, '場地照片 1')).toBeVisible();
 });
 
+test('a chosen photo is still there after its sheet was closed', async ({ page }) => {
+  await openVenue(page, await createTestVenue());
+  await getButton(page, '新增照片').click();
+  await attachPhoto(page);
+  await getButton(getSheet(page), '關閉').click();
+  await expect(getSheet(page)).toHaveCount(0);
+  await getButton(page, '新增照片').click();
+  await expect(getButton(page, '送出照片')).toBeEnabled();
+});
+
 test('a rejected photo shows its reason and can be removed', async ({ page }) => {
   const venue = await createTestVenue();
   await openVenue(page, venue);

@@ -110,6 +110,12 @@ export async function openSettings(page) {
   await getButton(page, '設定').click();
 }
 
+export async function signInToSettings(page) {
+  const player = await signInAsNewPlayer(page);
+  await openSettings(page);
+  return player;
+}
+
 export async function openSignOutSheet(page) {
   await openSettings(page);
   await getButton(page, '登出').click();

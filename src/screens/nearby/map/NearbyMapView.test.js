@@ -84,6 +84,14 @@ test('pressing a venue shows its card', async () => {
   expect(screen.getByText('還有 1 個名額')).toBeOnTheScreen();
 });
 
+test('pressing a venue centres the map on it', async () => {
+  await renderMap();
+  pressMarker(1);
+  expect(screen.UNSAFE_getByType(Camera).props.defaultSettings.centerCoordinate).toEqual([
+    121.56, 25.033,
+  ]);
+});
+
 test('pressing a cluster zooms in on it', async () => {
   await renderMap({ result: buildResultWithSecondVenue(0.002) });
   const initialZoom = screen.UNSAFE_getByType(Camera).props.defaultSettings.zoomLevel;
