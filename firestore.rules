@@ -1,8 +1,8 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. playerLocations, nicknames, rateLimits, venueCreators,
-// pairDays, incomingBlocks, reports, media and mediaFiles have no rule because only the server
-// uses them.
+// pairDays, incomingBlocks, reports, media and mediaFiles have no rule because no client
+// may access them.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedInAs(playerId) {

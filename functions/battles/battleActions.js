@@ -1,18 +1,12 @@
 // Each action first returns if its effect is already stored, so that a retry succeeds.
 import { getStartChanges } from '../domain/index.js';
-import {
-  assertActionAllowed,
-  assertBattleVisible,
-  runBattleTransaction,
-} from './battleDocuments.js';
+import { assertActionAllowed, runBattleTransaction } from './battleDocuments.js';
 import { cancelBattles, closeBattles } from './closeBattles.js';
 import { removeParticipant, addParticipant } from './participants.js';
 
 export function joinBattle(caller, { battleId }) {
   return runBattleTransaction(caller, battleId, async (context, battle) => {
     if (battle.participantIds.includes(caller.playerId)) return;
-    await assertBattleVisible(context, battle);
-    assertActionAllowed(context, 'JOIN', battle);
     await addParticipant(context, battle);
   });
 }

@@ -1,10 +1,11 @@
 import { DomainError, getBattleRefusal, isBattleVisible, Reason } from '../domain/index.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
-import { readBlockedIds } from '../safety/blockDocuments.js';
 
 export const getBattleRef = (db, battleId) => db.doc(`battles/${battleId}`);
 export const getInvitationRef = (db, battleId, inviteeId) =>
   db.doc(`invitations/${battleId}_${inviteeId}`);
+export const getInvitationsQuery = (db, battleId) =>
+  db.collection('invitations').where('battleId', '==', battleId);
 
 export const toBattle = (snapshot) => ({ id: snapshot.id, ...snapshot.data() });
 
@@ -29,9 +30,7 @@ export async function readBattle({ db, transaction }, battleId) {
 }
 
 /** Throws the error of a missing battle, so that the caller does not learn of a block. */
-export async function assertBattleVisible(context, battle) {
-  const { playerId } = context;
-  const blockedIds = await readBlockedIds(context, playerId);
+export function assertBattleVisible(battle, { playerId, blockedIds }) {
   if (!isBattleVisible(battle, { playerId, blockedIds })) throw createNotFoundError(battle.id);
 }
 

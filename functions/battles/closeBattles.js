@@ -1,5 +1,10 @@
 import { getCancelChanges } from '../domain/index.js';
-import { getOpenBattlesQuery, toBattle, updateBattle } from './battleDocuments.js';
+import {
+  getInvitationsQuery,
+  getOpenBattlesQuery,
+  toBattle,
+  updateBattle,
+} from './battleDocuments.js';
 
 // Each function reads and then writes, so the caller's own reads come before it and the caller's
 // writes after it. `context` is `{ db, transaction, nowMs }`.
@@ -8,9 +13,7 @@ import { getOpenBattlesQuery, toBattle, updateBattle } from './battleDocuments.j
 export async function closeBattles(context, battles, changes) {
   const { db, transaction } = context;
   const invitationLists = await Promise.all(
-    battles.map(({ id }) =>
-      transaction.get(db.collection('invitations').where('battleId', '==', id)),
-    ),
+    battles.map(({ id }) => transaction.get(getInvitationsQuery(db, id))),
   );
   for (const { ref } of invitationLists.flatMap(({ docs }) => docs)) transaction.delete(ref);
   for (const battle of battles) updateBattle(context, battle, changes);

@@ -12,7 +12,6 @@ import { recordRateLimitedCall } from '../lib/enforceRateLimit.js';
 import { runCallerTransaction } from '../lib/runCallerTransaction.js';
 import { readActiveVenue } from '../venues/venueDocuments.js';
 import {
-  assertBattleVisible,
   getBattleRef,
   getOpenBattlesQuery,
   readBattle,
@@ -46,10 +45,7 @@ async function joinRematch(context, { rematchBattleId }) {
   if (!rematchBattleId) return null;
   const rematch = await readBattle(context, rematchBattleId);
   const refusal = getBattleRefusal('JOIN', rematch, context);
-  if (!refusal) {
-    await assertBattleVisible(context, rematch);
-    return addParticipant(context, rematch);
-  }
+  if (!refusal) return addParticipant(context, rematch);
   return refusal === Reason.ALREADY_JOINED && isActive(rematch, context.nowMs) ? rematch : null;
 }
 

@@ -4,7 +4,7 @@ import { getRateLimitRef, writeRateLimitedCall } from '../lib/enforceRateLimit.j
 import { getAccountRef, getLocationRef, getPlayerRef } from '../lib/playerRefs.js';
 import { createLocationDocument } from './createLocationDocument.js';
 
-const ACTION = 'searchNearby';
+const RATE_LIMIT_ACTION = 'searchNearby';
 
 /**
  * Authorises the caller, applies the rate limit and stores the fuzzed `position` of a discoverable
@@ -17,11 +17,11 @@ export function recordSearch({ db, playerId, sessionId, nowMs }, position) {
       getAccountRef(db, playerId),
       getPlayerRef(db, playerId),
       getLocationRef(db, playerId),
-      getRateLimitRef(db, playerId, ACTION),
+      getRateLimitRef(db, playerId, RATE_LIMIT_ACTION),
     );
     assertSessionActive(account.data(), sessionId);
     assertProfileExists(player.data());
-    writeRateLimitedCall({ transaction, playerId, nowMs }, ACTION, rateLimit);
+    writeRateLimitedCall({ transaction, playerId, nowMs }, RATE_LIMIT_ACTION, rateLimit);
     if (!account.get('isDiscoverable')) return;
     const fuzzedPosition = fuzzPosition(position, location.data());
     transaction.set(location.ref, createLocationDocument(player.data(), fuzzedPosition, nowMs));

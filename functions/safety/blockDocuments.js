@@ -1,5 +1,5 @@
 // A block is stored twice: in the blocker's accounts.blockedPlayerIds, which the blocker reads, and
-// in incomingBlocks/{blockedId}.blockerIds, which only the server reads.
+// in incomingBlocks/{blockedId}.blockerIds, which only the server and firestore.rules read.
 import { FieldValue } from 'firebase-admin/firestore';
 import { getAccountRef } from '../lib/playerRefs.js';
 

@@ -13,7 +13,7 @@ const APP_STARTED_AT = Date.now();
 export function useOwnTops() {
   const { fetchTops } = useTopSync();
   const edits = usePendingEdits();
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
     queryKey: queryKeys.ownTops(),
     queryFn: fetchTops,
     // A restored cache can lack the last edit before the app was killed.
@@ -21,5 +21,5 @@ export function useOwnTops() {
     ...PERSISTED_QUERY_OPTIONS,
   });
   const tops = useMemo(() => data && applyPendingEdits(data, edits), [data, edits]);
-  return { data: tops, dataUpdatedAt, error, refetch };
+  return { data: tops, dataUpdatedAt, error, isFetching, refetch };
 }

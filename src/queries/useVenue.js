@@ -82,8 +82,9 @@ export function useReviewVenue() {
   return useOnlineMutation(reviewVenue);
 }
 
-export function useAddVenuePhoto() {
-  return usePhotoMutation(addVenuePhoto, { keyField: 'photoKey' });
+/** `onSuccess` also runs if the caller has unmounted. */
+export function useAddVenuePhoto({ onSuccess }) {
+  return usePhotoMutation(addVenuePhoto, { keyField: 'photoKey', onSuccess });
 }
 
 export function useRemoveVenuePhoto() {

@@ -1,8 +1,8 @@
 import { createCounterStore } from './createCounterStore';
 
-const { useStore, register } = createCounterStore();
+const { useStore, registerEntry } = createCounterStore();
 
 /** Shows the reconnecting bar until the returned function is called. */
-export const registerDroppedListener = register;
+export const registerDroppedListener = registerEntry;
 
 export const useHasDroppedListener = () => useStore(({ count }) => count > 0);

@@ -1,8 +1,8 @@
 import { createCounterStore } from './createCounterStore';
 
-const { useStore, register } = createCounterStore();
+const { useStore, registerEntry } = createCounterStore();
 
 /** Hides the screens from screen readers until the returned function is called. */
-export const registerOpenSheet = register;
+export const registerOpenSheet = registerEntry;
 
 export const useHasOpenSheet = () => useStore(({ count }) => count > 0);

@@ -96,6 +96,15 @@ for (const isCallerBlocker of [true, false]) {
       await assertRefusal(invitePlayer(third, battleId, second), Reason.PLAYER_NOT_NEARBY);
     });
 
+    test("joining a room deletes the other player's invitation to it", async () => {
+      const { first, second, third, openBattle } = await createBlockFixture();
+      const battleId = await openBattle(third);
+      await blockPair(first, second);
+      await invitePlayer(third, battleId, second);
+      await first.call('joinBattle', { battleId });
+      assert.equal(await readDocument(db, `invitations/${battleId}_${second.id}`), undefined);
+    });
+
     test("pending invitations by the caller or to their room are deleted, and others' stay", async () => {
       const { first, second, third, openBattle } = await createBlockFixture();
       await invitePlayer(first, await openBattle(third, [first]), second);

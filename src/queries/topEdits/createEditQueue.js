@@ -12,6 +12,18 @@ function excludeEdit(edits, { id }) {
   return edits.filter((edit) => edit.id !== id);
 }
 
+/** Adds the changes of `retriedEdit` that none of the queued `edits` replaces. */
+function insertRetriedEdit(edits, retriedEdit) {
+  const edit = edits.reduce(
+    (remainingEdit, queuedEdit) =>
+      remainingEdit && removeSupersededChanges(remainingEdit, queuedEdit),
+    retriedEdit,
+  );
+  if (!edit) return edits;
+  // A queued pin or update of the same top needs it to exist.
+  return edit.type === 'CREATE' ? [edit, ...edits] : [...edits, edit];
+}
+
 function getPhotoKeys({ edits, refusedEdits }) {
   return [...edits, ...refusedEdits].map((edit) => edit.newPhotoKey).filter(Boolean);
 }
@@ -106,20 +118,11 @@ export function createEditQueue({ playerId, sendEdit, removePhoto, onError }) {
       sendEdits();
     },
 
-    /** Queues the changes of the refused `edit` that no newer queued edit replaces. */
     async retryRefusedEdit(edit) {
-      await updateState(({ edits, refusedEdits }) => {
-        const otherEdits = excludeEdit(edits, edit);
-        const remainingEdit = otherEdits.reduce(
-          (currentEdit, otherEdit) =>
-            currentEdit && removeSupersededChanges(currentEdit, otherEdit),
-          edit,
-        );
-        return {
-          edits: remainingEdit ? [...otherEdits, remainingEdit] : otherEdits,
-          refusedEdits: excludeEdit(refusedEdits, edit),
-        };
-      });
+      await updateState(({ edits, refusedEdits }) => ({
+        edits: insertRetriedEdit(excludeEdit(edits, edit), edit),
+        refusedEdits: excludeEdit(refusedEdits, edit),
+      }));
       sendEdits();
     },
 

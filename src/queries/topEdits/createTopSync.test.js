@@ -99,6 +99,14 @@ test('a pin of a top whose creation was refused is kept for a retry', async () =
   });
 });
 
+test('a retried creation is queued before a pin of its top', async () => {
+  const pinEdit = { id: 'edit-3', type: 'PIN', topIds: ['top-1'] };
+  const { queue } = createQueue();
+  await queue.retryRefusedEdit(pinEdit);
+  await queue.retryRefusedEdit(CREATE_EDIT);
+  expect(queue.store.getState().edits).toEqual([CREATE_EDIT, pinEdit]);
+});
+
 test('a retried edit does not overwrite a newer edit that is still queued', async () => {
   const update = { type: 'UPDATE', topId: 'top-1' };
   const olderEdit = { ...update, id: 'a', createdAt: 1, changes: { name: '舊', partsText: '舊' } };

@@ -38,7 +38,7 @@ function EmptyLeaderboard({ scope }) {
   );
 }
 
-/** `isOwnLeaderboard` says that the signed-in player competes on `scope`. */
+/** `isOwnLeaderboard` says that the signed-in player is ranked in `scope`. */
 export function Leaderboard({ scope, isOwnLeaderboard }) {
   const navigation = useNavigation();
   const { t } = useTranslation();

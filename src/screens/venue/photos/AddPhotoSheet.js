@@ -9,13 +9,8 @@ import { VenuePhotoField } from './VenuePhotoField';
 /** The caller holds `photo`, so that a swipe that closes the sheet does not discard it. */
 export function AddPhotoSheet({ venueId, photo, onPhotoChange, onClose }) {
   const { t } = useTranslation();
-  const addMutation = useAddVenuePhoto();
+  const addMutation = useAddVenuePhoto({ onSuccess: () => onPhotoChange(null) });
   const isPickingPhoto = useIsPickingPhoto();
-
-  function handleSuccess() {
-    onPhotoChange(null);
-    onClose();
-  }
 
   return (
     <Sheet title={t('venuePhotos.add')} message={t('venuePhotos.addMessage')} onClose={onClose}>
@@ -24,7 +19,7 @@ export function AddPhotoSheet({ venueId, photo, onPhotoChange, onClose }) {
         label={t('venuePhotos.submit')}
         isDisabled={!photo || isPickingPhoto}
         isBusy={addMutation.isPending}
-        onPress={() => addMutation.mutate({ venueId, photo }, { onSuccess: handleSuccess })}
+        onPress={() => addMutation.mutate({ venueId, photo }, { onSuccess: onClose })}
       />
     </Sheet>
   );
