@@ -35,7 +35,7 @@ export const pins = {
   replace: '換掉',
   replaceLabel: '換掉 {{name}}',
   reorder: '調整順序',
-  reorderMessage: '玩家頁面會依這個順序顯示，也可以當作 3 對 3 的出戰順序。',
+  reorderMessage: '玩家頁面會依這個順序顯示，打三對三時也可以照這個順序出戰。',
   moveEarlier: '把 {{name}} 往前移',
   moveLater: '把 {{name}} 往後移',
 };

@@ -4,7 +4,7 @@ export const blocking = {
   unblock: '解除封鎖',
   unblockLabel: '解除封鎖 {{nickname}}',
   blockTitle: '封鎖 {{nickname}}？',
-  blockMessage: '你們不會在附近看到彼此，也不能互相邀請或加入對方的房間。對方不會收到通知。',
+  blockMessage: '你們不會在附近看到彼此，也不能互相邀請或加入同一場對戰。對方不會收到通知。',
   blockedNote: '你已封鎖這位玩家',
   emptyTitle: '沒有封鎖任何人',
   emptyMessage: '需要時，可以從玩家頁面的右上角封鎖。',

@@ -13,8 +13,10 @@ import { RoomMessage } from './RoomMessage';
 function getMessageKey({ battle, state, isHost }) {
   if (state === 'COMPLETED') return 'room.completedMessage';
   if (state === 'DISPUTED') return 'room.disputedMessage';
-  if (isHost && battle.cancelReason === 'HOST') return 'room.cancelledByMe';
-  if (state === 'CANCELLED') return `room.cancelMessages.${battle.cancelReason}`;
+  if (state === 'CANCELLED') {
+    const isOwnCancellation = isHost && battle.cancelReason === 'HOST';
+    return isOwnCancellation ? 'room.cancelledByMe' : `room.cancelMessages.${battle.cancelReason}`;
+  }
   return battle.startedAt ? 'room.expiredAfterStart' : 'room.expiredBeforeStart';
 }
 
