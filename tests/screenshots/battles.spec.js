@@ -5,15 +5,19 @@ import {
   getControl,
   getText,
   openTab,
+  setOffline,
   signInAsDemoPlayer,
   signInAsNewPlayer,
   test,
+  waitForCachedQuery,
 } from '../support/browser.js';
 import { hostStartedBattle, recordWin } from '../support/browserBattles.js';
+import { openNearbyPlayer } from '../support/browserPlayers.js';
 import { openVenue, openVenueFromList } from '../support/browserVenues.js';
 import { db, writeDocuments } from '../support/db.js';
 import { captureState, createNickname } from '../support/screenshots.js';
 import { buildBattle } from '../support/testData.js';
+import { createTestPlayer } from '../support/testPlayers.js';
 import { createTestVenue } from '../support/testVenues.js';
 
 const OTHER_IDS = ['demo-player-qingtian', 'demo-player-xiaohao', 'demo-player-xiaokai'];
@@ -133,6 +137,43 @@ test('no battles', async ({ page }) => {
   await getButton(page, /^我的對戰/).click();
   await expect(getText(page, '還沒有對戰')).toBeVisible();
   await captureState(page, 'my-battles-empty');
+});
+
+test('ended battles that fail to load', async ({ page }) => {
+  await signInAsDemoPlayer(page);
+  await waitForCachedQuery(page, 'participantIds');
+  await setOffline(page, true);
+  await getButton(page, /^我的對戰/).click();
+  await captureState(page, 'my-battles-offline', () =>
+    getText(page, '目前沒有網路').scrollIntoViewIfNeeded(),
+  );
+});
+
+test('an invitation without a venue', async ({ page }) => {
+  const nickname = createNickname('烈火阿豪');
+  await openNearbyPlayer(page, await createTestPlayer({ nickname, isDiscoverable: true }));
+  await getButton(page, /^場地偵察/).click();
+  await captureState(page, 'badge-private-progress');
+  await getButton(page, '完成').click();
+  await getButton(page, '邀請對戰').click();
+  await captureState(page, 'invite-player-no-venues');
+  await getButton(page.getByRole('dialog'), '新增場地').click();
+  await expect(page.getByLabel('場地名稱')).toBeVisible();
+});
+
+test('an invitation without the location permission', async ({ page }) => {
+  const venue = await createTestVenue({ name: '公館 水岸廣場' });
+  await signInAsNewPlayer(page, {
+    location: 'denied',
+    prepare: ({ id }) =>
+      writeDocuments(db, 'battles', [buildBattle(venue, { hostId: id, participantIds: [id] })]),
+  });
+  await getButton(page, /^我的對戰/).click();
+  await getButton(page, /招募中/).click();
+  await getButton(page, '邀請附近玩家').click();
+  await captureState(page, 'invite-nearby-denied');
+  await getButton(page, '到「附近」開啟定位').click();
+  await expect(getButton(page, '前往設定')).toBeVisible();
 });
 
 test('recording', async ({ page }) => {

@@ -91,4 +91,6 @@ test('loading', async ({ page }) => {
   await captureState(page, 'me-error');
   await setOffline(page, true);
   await captureState(page, 'me-offline-without-cache');
+  await openTab(page, '收藏');
+  await captureState(page, 'collection-offline-without-cache');
 });
