@@ -6,6 +6,7 @@ import {
   toTaiwanTime,
 } from '@gatuo/functions/domain';
 
+import { getBattleRef, getInvitationsQuery } from '../../functions/battles/battleDocuments.js';
 import * as operations from '../../functions/battles/index.js';
 import { OPEN_BATTLES, PAST_BATTLES } from './battleTable.mjs';
 import { markBadgesCelebrated } from './history.mjs';
@@ -26,7 +27,7 @@ function createHostContext({ db, nowMs }, { playerKeys }) {
 }
 
 async function readBattle(db, battleId) {
-  return (await db.doc(`battles/${battleId}`).get()).data();
+  return (await getBattleRef(db, battleId).get()).data();
 }
 
 async function createRoom(context, row) {
@@ -114,8 +115,8 @@ export async function seedBattles(context) {
 }
 
 async function deleteBattle(db, battleId) {
-  const invitations = await db.collection('invitations').where('battleId', '==', battleId).get();
-  const batch = db.batch().delete(db.doc(`battles/${battleId}`));
+  const invitations = await getInvitationsQuery(db, battleId).get();
+  const batch = db.batch().delete(getBattleRef(db, battleId));
   for (const { ref } of invitations.docs) batch.delete(ref);
   await batch.commit();
 }

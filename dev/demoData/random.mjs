@@ -1,6 +1,7 @@
-import { createHash } from 'node:crypto';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
+
+import { createHashedId } from '../../functions/lib/createHashedId.js';
 
 /** Returns a deterministic replacement for Math.random. */
 export function createSeededRandom(seed) {
@@ -9,6 +10,5 @@ export function createSeededRandom(seed) {
 }
 
 export function createDeterministicUuid(seed) {
-  const digits = createHash('sha256').update(seed).digest('hex');
-  return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  return createHashedId(seed).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
 }

@@ -1,5 +1,6 @@
 import { getDestination, NEARBY_RADIUS_METERS } from '@gatuo/functions/domain';
 
+import { i18n } from '../locales';
 import { colors, createTint } from '../theme';
 
 /*
@@ -66,7 +67,7 @@ export function createMapScene({ center, areas = [], markers }) {
     color: colors.accent,
     fillColor: colors.background,
     borderWidth: 0,
-    text: `${NEARBY_RADIUS_METERS / 1000} km`,
+    text: i18n.t('nearby.ringLabel', { kilometers: NEARBY_RADIUS_METERS / 1000 }),
   });
   return {
     areas: createCollection([searchArea, ...areas]),

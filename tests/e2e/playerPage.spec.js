@@ -1,4 +1,4 @@
-import { DAY_MS, getDestination } from '../../functions/domain/index.js';
+import { DAY_MS } from '../../functions/domain/index.js';
 import {
   expect,
   getButton,
@@ -126,10 +126,7 @@ test("a history row opens the opponent's page with our head-to-head record", asy
 
 test('a player on the radar opens their page', async ({ page }) => {
   const other = await createTestPlayer({ isDiscoverable: true });
-  await signInAsNewPlayer(page, {
-    prepare: ({ position }) => other.call('searchNearby', getDestination(position, 2000, 0)),
-  });
-  await getButton(page, new RegExp(other.nickname)).click();
+  await openNearbyPlayer(page, other);
   await expect(getControl(page, 'heading', other.nickname)).toBeVisible();
 });
 

@@ -44,7 +44,7 @@ export function PositionField({ center, value, onChange }) {
     onChange({ source: 'GPS', pinPosition: null });
   }
 
-  function getHint() {
+  function getNote() {
     if (source === 'GPS') return t('addVenue.gpsNote');
     if (!pinPosition) return t('addVenue.pinHint');
     return t('addVenue.pinNote', {
@@ -55,7 +55,7 @@ export function PositionField({ center, value, onChange }) {
   return (
     <>
       <NoticeBar isRounded icon="warning" message={t('addVenue.publicWarning')} />
-      <Field label={t('addVenue.position')} note={getHint()}>
+      <Field label={t('addVenue.position')} note={getNote()}>
         {isMapAvailable ? (
           <SegmentedControl
             label={t('addVenue.position')}

@@ -6,9 +6,10 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatPlayerName } from '../../lib/formatPlayerName';
 import { formatNumber, formatWinRate } from '../../lib/formatStats';
 import { applyOpacity, colors, layout, medalColors, spacing } from '../../theme';
-import { formatRowLabel, formatRowName, getRowPlayer } from './rankRows';
+import { formatRowLabel, getRowPlayer } from './rankRows';
 
 // In display order, left to right.
 export const PODIUM_STEPS = [
@@ -57,7 +58,7 @@ function PodiumStep({ step, row, isOwn, onPress }) {
         numberOfLines={1}
         style={styles.name}
       >
-        {formatRowName(row, isOwn)}
+        {formatPlayerName(row, isOwn)}
       </Text>
       <Pedestal step={step}>
         <Text variant="subtitle">{formatNumber(row.points)}</Text>

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { Caption, Text } from '../../components/Text';
+import { formatPlayerName } from '../../lib/formatPlayerName';
 import { formatNumber, formatWinRate } from '../../lib/formatStats';
 import { joinDetails } from '../../lib/joinDetails';
 import { colors, createTint, layout, radius, spacing } from '../../theme';
-import { formatRowLabel, formatRowName, getRowPlayer } from './rankRows';
+import { formatRowLabel, getRowPlayer } from './rankRows';
 
 /** `rank` is undefined while it is being counted. `note` replaces the win-loss record. */
 export function RankRow({ row, rank, isOwn, note, onPress }) {
@@ -29,7 +30,7 @@ export function RankRow({ row, rank, isOwn, note, onPress }) {
           <Avatar player={getRowPlayer(row)} size={36} isOwn={isOwn} />
         </View>
       }
-      title={formatRowName(row, isOwn)}
+      title={formatPlayerName(row, isOwn)}
       subtitle={note ? <Caption color={colors.accent}>{note}</Caption> : t('stats.record', row)}
       trailing={
         <View style={styles.figures}>

@@ -1,3 +1,4 @@
+import { formatPlayerName } from '../../lib/formatPlayerName';
 import { formatNumber, formatWinRate } from '../../lib/formatStats';
 import { i18n } from '../../locales';
 
@@ -18,14 +19,10 @@ export function getRowPlayer({ playerId, nickname, avatarKey }) {
   return { id: playerId, nickname, avatarKey };
 }
 
-export function formatRowName(row, isOwn) {
-  return isOwn ? i18n.t('player.self', { nickname: row.nickname }) : row.nickname;
-}
-
 export function formatRowLabel(row, rank, isOwn) {
   return i18n.t('ranks.rowLabel', {
     rank,
-    nickname: formatRowName(row, isOwn),
+    nickname: formatPlayerName(row, isOwn),
     points: formatNumber(row.points),
     winRate: formatWinRate(row),
   });

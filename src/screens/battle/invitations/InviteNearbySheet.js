@@ -28,7 +28,8 @@ export function InviteNearbySheet({ battle, onClose }) {
     .sort((left, right) => hasGeneration(right) - hasGeneration(left))
     .slice(0, MAX_CANDIDATE_COUNT);
 
-  // That tab explains the permission and asks for it.
+  // That tab asks for the permission. `FindBattleButton` would not work here: a sheet's content
+  // renders outside the screen, without its `navigation`.
   const openNearby = () => navigation.popTo('Home', { screen: 'Nearby' });
 
   function renderEmptyState() {

@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { formatPlayerName } from '../../../lib/formatPlayerName';
 import { colors, layout } from '../../../theme';
 import { useRoom } from '../room/RoomContext';
 
@@ -26,7 +27,7 @@ export function MatchRow({ match, matchNumber, trailing }) {
         }
         title={t('results.winner', { nickname: winner.nickname })}
         subtitle={t('history.versus', {
-          nickname: loser.id === playerId ? t('player.self', loser) : loser.nickname,
+          nickname: formatPlayerName(loser, loser.id === playerId),
         })}
         trailing={trailing}
       />

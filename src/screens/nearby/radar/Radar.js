@@ -21,6 +21,11 @@ import { RadarSweep } from './RadarSweep';
 
 const SWEEP_PERIOD_MS = 4500;
 const RING_LABEL_HEIGHT = 15;
+const LABELLED_RINGS = [
+  { kilometers: 1, radiusRatio: RING_RADIUS_RATIOS[0] },
+  { kilometers: 3, radiusRatio: RING_RADIUS_RATIOS[1] },
+  { kilometers: 5, radiusRatio: 1 },
+];
 
 function RingLabel({ text, centerY }) {
   return (
@@ -50,15 +55,13 @@ export function Radar({ size, items, onMarkerPress }) {
       <Dial size={size} color={colors.accent} ringRatios={RING_RADIUS_RATIOS} />
       <RadarSweep size={size} radius={radarRadius} progress={progress} />
       <RingLabel text={t('nearby.north')} centerY={DIAL_MARGIN} />
-      <RingLabel
-        text={t('nearby.ringLabel', { kilometers: 1 })}
-        centerY={center + radarRadius * RING_RADIUS_RATIOS[0]}
-      />
-      <RingLabel
-        text={t('nearby.ringLabel', { kilometers: 3 })}
-        centerY={center + radarRadius * RING_RADIUS_RATIOS[1]}
-      />
-      <RingLabel text={t('nearby.ringLabel', { kilometers: 5 })} centerY={center + radarRadius} />
+      {LABELLED_RINGS.map(({ kilometers, radiusRatio }) => (
+        <RingLabel
+          key={kilometers}
+          text={t('nearby.ringLabel', { kilometers })}
+          centerY={center + radarRadius * radiusRatio}
+        />
+      ))}
       <View style={styles.viewer} />
       {markers.map((marker) => (
         <RadarMarker
